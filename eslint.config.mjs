@@ -1,0 +1,98 @@
+import js from '@eslint/js';
+import imports from 'eslint-plugin-import';
+import react from 'eslint-plugin-react';
+import hooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const appFiles = [
+  'App.js',
+  'index.js',
+  'src/**/*.js',
+  'web/**/*.js',
+  'mocks/**/*.js',
+  '__tests__/app/**/*.js',
+];
+
+const inServer = (...folders) => folders.map((name) => `./server/${name}`);
+
+// Each layer, with what it may not import. docs/architecture.md draws the same map.
+const layers = [
+  {target: './rules', from: ['./src', './server']},
+  {target: './src', from: './server'},
+  {target: './server', from: './src'},
+  {
+    target: ['./src/api', './src/redux', './src/native'],
+    from: ['./src/views', './src/components'],
+  },
+  {target: './src/components', from: './src/views'},
+  {
+    target: inServer('sip', 'media'),
+    from: inServer('calls', 'services', 'db', 'http', 'practice'),
+  },
+  {target: inServer('calls'), from: inServer('db', 'http', 'practice')},
+  {target: inServer('http'), from: inServer('db', 'calls', 'sip', 'media')},
+  {
+    target: inServer('services', 'billing', 'db'),
+    from: inServer('http', 'calls', 'sip', 'media', 'practice'),
+  },
+  {target: inServer('db'), from: inServer('services', 'billing')},
+];
+
+export default [
+  {ignores: ['android', 'ios', 'web/dist', 'data']},
+  js.configs.recommended,
+  {
+    plugins: {import: imports},
+    languageOptions: {ecmaVersion: 'latest', globals: globals.node},
+    settings: {'import/ignore': ['node_modules']},
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', {ignoreRestSiblings: true}],
+      'import/no-cycle': ['error', {ignoreExternal: true}],
+      'import/no-restricted-paths': ['error', {zones: layers}],
+    },
+  },
+  {
+    files: ['server/**/*.js'],
+    ignores: ['server/sip/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {patterns: [{regex: '^sip(/|$)', message: 'Go through server/sip.'}]},
+      ],
+    },
+  },
+  {
+    files: ['rules/**/*.js'],
+    rules: {'no-restricted-globals': ['error', 'Intl', 'process', 'fetch']},
+  },
+  {
+    files: appFiles,
+    plugins: {react, 'react-hooks': hooks},
+    languageOptions: {
+      parserOptions: {ecmaFeatures: {jsx: true}},
+      globals: {...globals.browser, __DEV__: 'readonly'},
+    },
+    settings: {react: {version: 'detect'}},
+    rules: {
+      ...react.configs.flat.recommended.rules,
+      ...react.configs.flat['jsx-runtime'].rules,
+      'react/prop-types': 'off',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['mocks/**/*.js', '__tests__/app/**/*.js'],
+    languageOptions: {globals: globals.jest},
+  },
+  {
+    files: [
+      'server/practice/page/**/*.js',
+      '__tests__/{browser,support}/**/*.js',
+      'bench/**/*.js',
+    ],
+    languageOptions: {globals: globals.browser},
+  },
+];
