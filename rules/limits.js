@@ -1,0 +1,16 @@
+const limits = {
+  bodyBytes: 64 * 1024,
+  nameLength: 40,
+  labelLength: 60,
+  passwordMinLength: 8,
+  passwordMaxLength: 128,
+  unitsPerAccount: 500,
+  phonesPerUnit: 5,
+  activeKeysPerUnit: 50,
+  schedulesPerUnit: 20,
+  logPage: 50,
+  testRingsPerDay: 5,
+  importRows: 1_000_000,
+};
+
+export {limits};

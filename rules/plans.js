@@ -1,0 +1,27 @@
+import {DAY} from './time.js';
+
+const planIntervals = ['month', 'year'];
+const REFUND_DAYS = 14;
+const GRACE_DAYS = 7;
+
+/** When the refund promise on an account's first plan runs out, in ms. */
+const refundDeadline = (firstPlanStartedAt) =>
+  firstPlanStartedAt + REFUND_DAYS * DAY;
+
+/** When a plan whose renewal was declined becomes past due, in ms. */
+const graceDeadline = (declinedAt) => declinedAt + GRACE_DAYS * DAY;
+
+/** What a year costs less than twelve months, in cents. */
+function annualSaving(plans) {
+  const amountOf = (interval) =>
+    plans.find((plan) => plan.planInterval === interval)?.amount;
+  return Math.max(0, amountOf('month') * 12 - amountOf('year')) || 0;
+}
+
+export {
+  REFUND_DAYS,
+  annualSaving,
+  graceDeadline,
+  planIntervals,
+  refundDeadline,
+};

@@ -1,0 +1,91 @@
+import {limits} from './limits.js';
+
+/** Every code that a schema or the API can give, with its English text. */
+const problemMessages = {
+  required: 'Fill this in.',
+  invalid_value: 'This value is not valid.',
+  name_too_long: `Use ${limits.nameLength} characters or fewer.`,
+  label_too_long: `Use ${limits.labelLength} characters or fewer.`,
+
+  email_invalid: 'Enter an email address like name@example.com.',
+  email_taken: 'An account already uses this email.',
+  password_too_short: `Use at least ${limits.passwordMinLength} characters.`,
+  password_too_long: `Use ${limits.passwordMaxLength} characters or fewer.`,
+  wrong_credentials: 'The email or password is not right.',
+  wrong_password: 'That password is not right.',
+  reset_link_invalid:
+    'This link has expired or was already used. Ask for a new one.',
+  reset_unavailable:
+    'This service cannot send mail, so passwords cannot be reset. Contact its operator.',
+
+  region_unknown: 'Choose a province or state.',
+  region_unsupported:
+    'This area is not supported. Service covers Canada and the United States, except the Canadian territories and Alaska.',
+  area_code_invalid: 'Enter a 3-digit area code.',
+  area_code_region:
+    'This area code does not serve the chosen province or state.',
+  region_locked: 'Release the number before changing the region.',
+  time_zone_unknown: 'Choose a time zone from the list.',
+  door_tone_invalid: 'Choose one key: 0 to 9, # or *.',
+  unit_limit: `An account can have up to ${limits.unitsPerAccount} units.`,
+
+  receipt_invalid: 'This purchase could not be verified.',
+  receipt_used: 'This purchase already pays for another unit.',
+  plan_active: 'This unit already has an active plan.',
+  plan_inactive: 'This unit needs an active plan.',
+  plan_ended: 'The paid period has ended. Choose a new plan.',
+  plan_busy: 'Another change to this plan is under way. Try again in a moment.',
+  payment_declined: 'The payment was declined.',
+  billing_unavailable:
+    'Billing did not answer, and nothing was changed. Try again.',
+  refund_unavailable:
+    "A refund is possible only in the first 14 days of the account's first plan.",
+
+  number_taken: 'Number no longer available',
+  number_already_set: 'This unit already has a number. Release it first.',
+  number_needed: 'This unit needs a number first.',
+  confirm_mismatch: "Type the unit's number to confirm.",
+
+  phone_required: 'Enter a phone number.',
+  phone_invalid:
+    'This is not a phone number. Enter 10 digits, like (604) 234-5678.',
+  phone_incomplete: 'This is not a full phone number. Enter all 10 digits.',
+  phone_area_code_missing: 'The area code is missing.',
+  phone_area_code_unknown: 'This is not a real area code.',
+  phone_too_long: 'This number has too many digits.',
+  phone_extension:
+    'A number that has an extension cannot be rung. Use a direct line.',
+  phone_abroad: 'Numbers outside Canada and the US cannot be rung.',
+  phone_premium: 'Premium rate numbers cannot be rung.',
+  phone_service_code: 'Service codes and special numbers cannot be rung.',
+  phone_in_pool:
+    'This is a Virtual Buzzer number. Enter a phone that a person answers.',
+  phone_duplicate: 'This number is already on the list.',
+  phone_limit: `A unit can forward to up to ${limits.phonesPerUnit} phones.`,
+  order_mismatch: 'The list changed meanwhile. Reload it and try again.',
+  ring_limit: `Test rings are limited to ${limits.testRingsPerDay} a day.`,
+
+  time_invalid: 'Enter a time, like 09:00.',
+  date_invalid: 'Enter a date, like 2027-03-15.',
+  days_required: 'Choose at least one day.',
+  days_outside_dates: 'None of the chosen days falls between these dates.',
+  times_equal:
+    'The end must differ from the start. For all day, use 00:00 to 00:00.',
+  end_before_start: 'The end must be later than the start.',
+  key_limit: `A unit can have up to ${limits.activeKeysPerUnit} active keys.`,
+  key_revoked: 'This key was revoked and cannot be changed.',
+  schedule_limit: `A unit can have up to ${limits.schedulesPerUnit} schedules.`,
+  schedule_ended: 'This schedule has ended. Give it a new date first.',
+
+  unauthorized: 'Sign in to continue.',
+  not_found: 'This could not be found.',
+  bad_request: 'The request could not be read. Send JSON.',
+  body_too_large: 'The request is too large.',
+  idempotency_conflict:
+    'An earlier try was already saved with other values. Check the list before trying again.',
+  too_many_requests: 'Too many tries. Wait a few minutes and try again.',
+  unavailable: 'The service is unavailable right now. Try again in a moment.',
+  internal: 'Something went wrong on our side. Try again.',
+};
+
+export {problemMessages};

@@ -1,0 +1,3 @@
+export * from './schemas/accounts.js';
+export * from './schemas/units.js';
+export * from './schemas/windows.js';

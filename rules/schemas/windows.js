@@ -1,0 +1,117 @@
+// Each type keeps only its own fields, so a form may hold on to the values of the others.
+import * as v from 'valibot';
+import {isDate} from '../time.js';
+import {boundsOf, lastStartDate} from '../timeWindows.js';
+import {across, flag, form, name} from './fields.js';
+
+const time = v.pipe(
+  v.string('time_invalid'),
+  v.trim(),
+  v.transform((typed) => typed.padStart(5, '0')),
+  v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time_invalid'),
+);
+
+const isPlausibleDate = (text) => text.startsWith('2') && isDate(text);
+const dateText = v.pipe(v.string('date_invalid'), v.trim());
+const date = v.pipe(dateText, v.check(isPlausibleDate, 'date_invalid'));
+const optionalDate = v.pipe(
+  v.nullish(dateText, ''),
+  v.check((text) => text === '' || isPlausibleDate(text), 'date_invalid'),
+  v.transform((text) => text || null),
+);
+
+const days = v.pipe(
+  v.array(v.picklist([0, 1, 2, 3, 4, 5, 6], 'invalid_value'), 'days_required'),
+  v.nonEmpty('days_required'),
+  v.transform((chosen) => [...new Set(chosen)].sort()),
+);
+
+const times = {startTime: time, endTime: time};
+const timeFields = Object.keys(times);
+
+const timesDiffer = across(
+  timeFields,
+  'endTime',
+  ({startTime, endTime}) => startTime !== endTime || startTime === '00:00',
+  'times_equal',
+);
+
+const datesInOrder = (startField) =>
+  across(
+    [startField, 'endDate'],
+    'endDate',
+    (window) =>
+      !window[startField] ||
+      !window.endDate ||
+      window[startField] <= window.endDate,
+    'end_before_start',
+  );
+
+const timesInOrder = (startField) =>
+  across(
+    [startField, 'endDate', ...timeFields],
+    'endTime',
+    (window) => {
+      const {start, end} = boundsOf(window);
+      return start.date !== end.date || start.time < end.time;
+    },
+    'end_before_start',
+  );
+
+const daysWithinDates = across(
+  ['days', 'startDate', 'endDate'],
+  'days',
+  (window) => !window.endDate || Boolean(lastStartDate(window)),
+  'days_outside_dates',
+);
+
+const ofType = (type, entries, ...rules) =>
+  v.pipe(form({type: v.literal(type), ...entries}), ...rules);
+
+const keySchema = v.variant(
+  'type',
+  [
+    ofType('always', {holderName: name}),
+    ofType(
+      'weekly',
+      {
+        holderName: name,
+        days,
+        ...times,
+        startDate: optionalDate,
+        endDate: optionalDate,
+      },
+      timesDiffer,
+      datesInOrder('startDate'),
+      daysWithinDates,
+    ),
+    ofType(
+      'range',
+      {holderName: name, ...times, startDate: date, endDate: date},
+      datesInOrder('startDate'),
+      timesInOrder('startDate'),
+    ),
+  ],
+  'invalid_value',
+);
+
+const enabled = v.optional(flag);
+
+const scheduleSchema = v.variant(
+  'type',
+  [
+    ofType('weekly', {name, enabled, days, ...times}, timesDiffer),
+    ofType(
+      'once',
+      {name, enabled, ...times, date, endDate: optionalDate},
+      datesInOrder('date'),
+      timesInOrder('date'),
+    ),
+  ],
+  'invalid_value',
+);
+
+/** An edit is laid over the stored key or schedule, and the result is checked whole. */
+const windowChangesSchema = v.looseObject({}, 'invalid_value');
+
+export {keySchema, scheduleSchema, windowChangesSchema};
