@@ -1,0 +1,5 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+
+const copyText = async (text) => Clipboard.setString(text);
+
+export {copyText};

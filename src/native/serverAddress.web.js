@@ -1,0 +1,3 @@
+const serverAddress = window.location.origin;
+
+export {serverAddress};

@@ -1,0 +1,17 @@
+import {deleteItem, getItem, setItem} from 'react-native-sensitive-info';
+
+const KEY = 'token';
+// The library's default would ask for a fingerprint at every launch.
+const OPTIONS = {service: 'app.virtualbuzzer', accessControl: 'none'};
+
+/** A token that can't be read, as after a move to a new phone, counts as none. */
+const loadToken = async () => {
+  const item = await getItem(KEY, OPTIONS).catch(() => null);
+  return item?.value ?? null;
+};
+
+const saveToken = (token) => setItem(KEY, token, OPTIONS);
+
+const clearToken = () => deleteItem(KEY, OPTIONS);
+
+export {loadToken, saveToken, clearToken};
