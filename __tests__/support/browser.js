@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import axe from 'axe-core';
+import {chromium} from 'playwright-core';
+import {needProgram} from './programs.js';
+
+const {path: executablePath, skip} = process.env.BUZZER_CHROMIUM
+  ? {path: process.env.BUZZER_CHROMIUM, skip: false}
+  : needProgram('chromium', 'chromium');
+
+const QUIET_FLAGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-sync',
+  '--no-first-run',
+];
+
+const signedInState = (token) => {
+  // Once per tab, so that signing out survives a reload.
+  if (location.protocol.startsWith('http') && !sessionStorage.signedIn) {
+    sessionStorage.signedIn = 'once';
+    localStorage.setItem('virtual-buzzer.token', token);
+  }
+};
+
+/** Collects what the context's pages throw, and their breaches of the CSP. */
+const watchForErrors = (context) => {
+  const errors = [];
+  context.on('weberror', (thrown) => errors.push(thrown.error().stack));
+  context.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) {
+      errors.push(message.text());
+    }
+  });
+  return errors;
+};
+
+/**
+ * Opens a page in a fresh profile, which closes when the test `t` ends. The
+ * test then fails if the page threw, unless `mayThrow` is set. `token` starts
+ * it signed in; other options go to Playwright's newContext.
+ */
+const openPage = async (browser, t, options = {}) => {
+  const {width = 390, height = 844, token, mayThrow, ...rest} = options;
+  const context = await browser.newContext({
+    viewport: {width, height},
+    locale: 'en-CA',
+    serviceWorkers: 'block',
+    ...rest,
+  });
+  const errors = watchForErrors(context);
+  t.after(async () => {
+    await context.close();
+    assert.deepEqual(mayThrow ? [] : errors, [], 'The page had errors');
+  });
+  if (token) {
+    await context.addInitScript(signedInState, token);
+  }
+  return context.newPage();
+};
+
+const launchBrowser = async ({args = []} = {}) => {
+  const browser = await chromium.launch({
+    executablePath,
+    args: [...QUIET_FLAGS, ...args],
+  });
+  return {
+    openPage: (t, options) => openPage(browser, t, options),
+    close: () => browser.close(),
+  };
+};
+
+/** Fails on any serious or critical finding of axe-core. */
+const assertAccessible = async (page) => {
+  await page.evaluate(axe.source);
+  const findings = await page.evaluate(async () => {
+    const {violations} = await window.axe.run({resultTypes: ['violations']});
+    return violations
+      .filter(({impact}) => impact === 'serious' || impact === 'critical')
+      .flatMap(({id, nodes}) =>
+        nodes.map(({html, failureSummary}) => ({id, html, failureSummary})),
+      );
+  });
+  assert.deepEqual(findings, [], `axe-core found faults on ${page.url()}`);
+};
+
+/** Resolves once the app could start with no network. Needs `serviceWorkers: 'allow'`. */
+const waitForOfflineCopy = (page) =>
+  page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+  });
+
+export {skip, launchBrowser, assertAccessible, waitForOfflineCopy};

@@ -1,0 +1,8 @@
+let copied = '';
+
+export default {
+  setString: (text) => {
+    copied = text;
+  },
+  getString: async () => copied,
+};

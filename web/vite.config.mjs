@@ -1,0 +1,59 @@
+import {fileURLToPath} from 'node:url';
+import {defineConfig, transformWithOxc} from 'vite';
+import {compression} from 'vite-plugin-compression2';
+import {fonts} from './plugins/fonts.mjs';
+import {offlineCopy} from './plugins/offlineCopy.mjs';
+
+const here = (path) => fileURLToPath(new URL(path, import.meta.url));
+
+const extensions = ['.web.js', '.mjs', '.js', '.json'];
+const moduleTypes = {'.js': 'jsx'};
+
+const server = process.env.BUZZER_SERVER_URL || 'http://127.0.0.1:8080';
+
+// React Native code keeps its JSX in .js files, where Vite does not expect it.
+const jsxInJs = {
+  name: 'jsx-in-js',
+  enforce: 'pre',
+  transform: {
+    filter: {id: {include: /\.js$/, exclude: /node_modules/}},
+    handler: (code, id) =>
+      transformWithOxc(code, id, {lang: 'jsx', jsx: {runtime: 'automatic'}}),
+  },
+};
+
+export default defineConfig(({mode}) => ({
+  root: here('.'),
+  base: '/app/',
+  cacheDir: here('../node_modules/.vite'),
+  plugins: [
+    jsxInJs,
+    fonts({sources: [here('../App.js'), here('../src')]}),
+    offlineCopy({worker: here('serviceWorker.js')}),
+    compression({algorithms: ['brotliCompress', 'gzip']}),
+  ],
+  define: {global: 'globalThis', __DEV__: mode === 'development'},
+  resolve: {
+    extensions,
+    alias: [
+      {find: /^react-native$/, replacement: 'react-native-web'},
+      {
+        find: /^@react-native-vector-icons\/material-design-icons$/,
+        replacement: here('MaterialIcon.js'),
+      },
+      // The same rules as the server's, for five years either side of the release.
+      {
+        find: /^moment-timezone$/,
+        replacement:
+          'moment-timezone/builds/moment-timezone-with-data-10-year-range.js',
+      },
+    ],
+  },
+  optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},
+  build: {
+    // The app is one chunk on purpose: every screen must open offline.
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {moduleTypes},
+  },
+  server: {proxy: {'^/(?!app(/|$))': {target: server, ws: true}}},
+}));
