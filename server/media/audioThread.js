@@ -1,0 +1,44 @@
+// Audio has a thread of its own, because the main one waits for the disk at
+// every SQLite commit. A leg is known here by its port.
+import {parentPort, workerData} from 'node:worker_threads';
+import {SocketRange} from './sockets.js';
+import {Stream} from './stream.js';
+
+const {host, ports, timings} = workerData;
+const sockets = new SocketRange(host, ports);
+const streams = new Map();
+let {allowed} = workerData;
+
+const streamAt = (port) => {
+  if (!streams.has(port)) {
+    const stream = new Stream({
+      socket: sockets.get(port),
+      timings,
+      isAllowed: (address) => allowed.check(address),
+      report: (event, value) => parentPort.postMessage({port, event, value}),
+    });
+    streams.set(port, stream);
+  }
+  return streams.get(port);
+};
+
+const commands = {
+  bind: async (count) =>
+    parentPort.postMessage({bound: await sockets.bind(count)}),
+  allow: (addresses) => (allowed = addresses),
+  setTerms: (port, terms) => streamAt(port).setTerms(terms),
+  bridge: (port, other) => streamAt(port).bridge(streamAt(other)),
+  unbridge: (port) => streamAt(port).unbridge(),
+  sendKey: (port, key, ms) => streamAt(port).sendKey(key, ms),
+  judge: (port) => streamAt(port).judge(),
+  beep: (port) => streamAt(port).beep(),
+  close: (port) => {
+    streams.get(port)?.close();
+    streams.delete(port);
+    sockets.close(port);
+  },
+};
+
+parentPort.on('message', (batch) => {
+  for (const [name, ...values] of batch) commands[name](...values);
+});

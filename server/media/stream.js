@@ -1,0 +1,143 @@
+import {decode, isG711} from './g711.js';
+import {Judge} from './judge.js';
+import {EventReceiver} from './keyEvents.js';
+import {Latch} from './latch.js';
+import {startPacing, stopPacing} from './pacer.js';
+import {payloadOf, readRtp} from './rtp.js';
+import {Sender} from './sender.js';
+import {ToneReceiver} from './toneReceiver.js';
+import {repeatingBeep, silence} from './tones.js';
+
+/** A leg as the audio thread sees it: its socket, and what goes in and out. */
+class Stream {
+  #socket;
+  #timings;
+  #isAllowed;
+  #report;
+
+  #terms = null;
+  #latch = null;
+  #bridged = null;
+  #judge = null;
+  #heardAt = 0;
+  #watchesSilence = false;
+
+  #sender = new Sender((bytes) => {
+    const {address, port} = this.#latch.peer;
+    if (this.#terms.receives) this.#socket.send(bytes, port, address);
+  });
+
+  #pressListener = {
+    onStart: ({key}) => this.#report('key', key),
+    onHold: (press) => this.#bridged?.#sender.holdKey(press),
+  };
+  #events = new EventReceiver(this.#pressListener);
+  #tones = new ToneReceiver(this.#pressListener);
+
+  constructor({socket, timings, isAllowed, report}) {
+    this.#socket = socket;
+    this.#timings = timings;
+    this.#isAllowed = isAllowed;
+    this.#report = report;
+    this.#sender.play(silence);
+    socket.on('message', (datagram, from) => this.#receive(datagram, from));
+    startPacing(this);
+  }
+
+  /** Nothing is sent or heard before the first terms. */
+  setTerms(terms) {
+    if (!this.#latch?.describes(terms)) {
+      this.#latch = new Latch(terms, this.#isAllowed);
+    }
+    this.#terms = terms;
+    this.#sender.terms = terms;
+  }
+
+  bridge(other) {
+    this.unbridge();
+    other.unbridge();
+    this.#join(other);
+    other.#join(this);
+    this.#heardAt = performance.now();
+    this.#watchesSilence = true;
+  }
+
+  unbridge() {
+    this.#bridged?.#join(null);
+    this.#join(null);
+  }
+
+  sendKey(key, ms) {
+    this.#sender.pressKey(key, ms);
+  }
+
+  judge() {
+    this.#judge = new Judge(this.#timings, performance.now());
+  }
+
+  beep() {
+    if (this.#bridged) return;
+    this.#sender.play(repeatingBeep(this.#timings.beepEveryMs));
+  }
+
+  close() {
+    this.unbridge();
+    stopPacing(this);
+  }
+
+  tick(now) {
+    this.#sender.tick(now);
+    this.#events.tick(now);
+    if (this.#judge) this.#askJudge(now);
+    if (this.#watchesSilence) this.#checkSilence(now);
+  }
+
+  #join(other) {
+    this.#bridged = other;
+    this.#watchesSilence = false;
+    this.#sender.play(other ? null : silence);
+  }
+
+  #receive(datagram, from) {
+    const packet = readRtp(datagram);
+    if (!packet || !this.#latch?.admits(packet, from)) return;
+
+    const now = performance.now();
+    this.#heardAt = now;
+    if (isG711(packet.payloadType)) {
+      this.#listen(packet, now);
+      this.#bridged?.#sender.relay(packet, now);
+      return;
+    }
+    this.#bridged?.#sender.skip(packet);
+    if (this.#terms.heardEventTypes.includes(packet.payloadType)) {
+      this.#events.hear(packet, now);
+    }
+  }
+
+  #listen(packet, now) {
+    // Bridged audio carries its own tones: reporting them would double a press.
+    const wantsTones = !this.#bridged && this.#terms.eventType === null;
+    if (!this.#judge && !wantsTones) return;
+
+    const samples = decode(payloadOf(packet), packet.payloadType);
+    this.#judge?.hear(samples, now);
+    if (wantsTones) this.#tones.hear(samples);
+  }
+
+  #askJudge(now) {
+    this.#judge.tick(now);
+    if (!this.#judge.verdict) return;
+    this.#report('verdict', this.#judge.verdict);
+    this.#judge = null;
+  }
+
+  #checkSilence(now) {
+    const heardAt = Math.max(this.#heardAt, this.#bridged.#heardAt);
+    if (now - heardAt < this.#timings.noAudioMs) return;
+    this.#watchesSilence = false;
+    this.#report('silent');
+  }
+}
+
+export {Stream};
