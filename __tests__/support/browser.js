@@ -5,7 +5,7 @@ import {needProgram} from './programs.js';
 
 const {path: executablePath, skip} = process.env.BUZZER_CHROMIUM
   ? {path: process.env.BUZZER_CHROMIUM, skip: false}
-  : needProgram('chromium', 'chromium');
+  : needProgram(['chromium', 'chromium-browser', 'google-chrome'], 'chromium');
 
 const QUIET_FLAGS = [
   '--disable-background-networking',
@@ -60,11 +60,11 @@ const openPage = async (browser, t, options = {}) => {
   return context.newPage();
 };
 
-const launchBrowser = async ({args = []} = {}) => {
-  const browser = await chromium.launch({
-    executablePath,
-    args: [...QUIET_FLAGS, ...args],
-  });
+const launchChromium = (args = []) =>
+  chromium.launch({executablePath, args: [...QUIET_FLAGS, ...args]});
+
+const launchBrowser = async ({args} = {}) => {
+  const browser = await launchChromium(args);
   return {
     openPage: (t, options) => openPage(browser, t, options),
     close: () => browser.close(),
@@ -91,4 +91,10 @@ const waitForOfflineCopy = (page) =>
     await navigator.serviceWorker.ready;
   });
 
-export {skip, launchBrowser, assertAccessible, waitForOfflineCopy};
+export {
+  skip,
+  launchChromium,
+  launchBrowser,
+  assertAccessible,
+  waitForOfflineCopy,
+};
