@@ -1,0 +1,86 @@
+import {EventEmitter} from 'node:events';
+
+const MOST_WAITING_KEYS = 16;
+
+/**
+ * The visitor's side of a call: its signalling and its audio as one thing.
+ *
+ * Emits 'listening' once it can be sent keys, and 'ended' once, with
+ * 'hung_up' (by the visitor), 'failed', 'limit', 'interrupted' or 'dismissed' (by us).
+ */
+class Callbox extends EventEmitter {
+  /** @type {'unanswered' | 'answered' | 'listening' | 'ended'} */
+  state = 'unanswered';
+  endReason;
+  audio;
+  #call;
+  #timings;
+  #waitingKeys = [];
+  #listenTimer;
+  #limitTimer;
+
+  /** @param {import('../sip/incomingCall.js').IncomingCall} call */
+  constructor(call, timings) {
+    super();
+    this.#call = call;
+    this.#timings = timings;
+    call.once('ended', (reason) => this.hangUp({reason}));
+  }
+
+  /** Takes charge of an audio leg. Returns whether it can carry what the callbox offers. */
+  useAudio(audio) {
+    this.audio = audio;
+    if (this.state === 'ended') audio.close();
+    const {offer} = this.#call;
+    return !offer || audio.answer(offer) !== null;
+  }
+
+  ring() {
+    this.#call.ring();
+  }
+
+  answer() {
+    if (this.state !== 'unanswered' || !this.#call.answer(this.audio)) return;
+    const {firstKeyMs, longestCallMs} = this.#timings;
+    const endAtLimit = () => this.hangUp({reason: 'limit'});
+    this.state = 'answered';
+    this.audio.start();
+    this.audio.once('silent', endAtLimit);
+    this.#limitTimer = setTimeout(endAtLimit, longestCallMs);
+    this.#call.once('confirmed', () => {
+      this.#listenTimer = setTimeout(() => this.#startListening(), firstKeyMs);
+    });
+  }
+
+  /** A callbox is deaf while its line is being connected, so early keys wait. */
+  press(key) {
+    if (this.state === 'listening') {
+      this.audio.sendKey(key, this.#timings.keyMs);
+    } else if (this.#waitingKeys.length < MOST_WAITING_KEYS) {
+      this.#waitingKeys.push(key);
+    }
+  }
+
+  /**
+   * `status` refuses a call that is still unanswered. It is 486 unless told,
+   * because carriers retry a 480 or 503, which would ring everyone again.
+   */
+  hangUp({status = 486, reason = 'dismissed'} = {}) {
+    if (this.state === 'ended') return;
+    this.state = 'ended';
+    this.endReason = reason;
+    clearTimeout(this.#listenTimer);
+    clearTimeout(this.#limitTimer);
+    this.#call.hangUp(status);
+    this.audio?.close();
+    this.emit('ended', reason);
+  }
+
+  #startListening() {
+    this.state = 'listening';
+    for (const key of this.#waitingKeys.splice(0)) this.press(key);
+    this.emit('listening');
+  }
+}
+
+export {Callbox};

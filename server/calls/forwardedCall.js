@@ -1,0 +1,148 @@
+import {EventEmitter} from 'node:events';
+import {PhoneLeg} from './phoneLeg.js';
+import {RetryQueue} from './retryQueue.js';
+
+const isIn =
+  (...states) =>
+  (leg) =>
+    states.includes(leg.state);
+
+/**
+ * Rings every phone, and gives the call to the first person.
+ *
+ *   ringing --(time is up)--> closing
+ *      |                         |
+ *      +------(a person)---------+--> connected        and from each of them: ended
+ *
+ * Before `connected`, a phone that answered late may already be bridged, on
+ * trial, while the others ring on. In `closing` no phone rings any more, but an
+ * answer that is being judged or is bridged goes on.
+ *
+ * Emits 'connected' (phone), then 'ended' with the log entry's last values.
+ */
+class ForwardedCall extends EventEmitter {
+  /** @type {'ringing' | 'closing' | 'connected' | 'ended'} */
+  state = 'ringing';
+  /** @type {PhoneLeg[]} */
+  legs;
+  #callbox;
+  #doorTone;
+  #bridged = null;
+  #bridgedAt;
+  #ringTimer;
+
+  /** @param {{phone: object, audio: object}[]} call.lines each phone with its audio leg, in order */
+  constructor(context, {callbox, unit, callerId, lines}) {
+    super();
+    const {ringMs, trunkRetryMs} = context.timings;
+    const retries = new RetryQueue(trunkRetryMs);
+    this.#callbox = callbox;
+    this.#doorTone = unit.doorTone;
+    this.legs = lines.map(({phone, audio}, order) => {
+      const leg = new PhoneLeg(context, {
+        phone,
+        audio,
+        offer: audio.offer({like: callbox.audio}),
+        callerId,
+        unitNumber: unit.phoneNumber,
+        retries,
+        order,
+      });
+      leg.on('change', () => this.#review());
+      leg.on('key', (key) => this.#onKey(leg, key));
+      return leg;
+    });
+    this.#ringTimer = setTimeout(() => this.#onTimeUp(), ringMs);
+    callbox.once('ended', (reason) => this.#onEnd(reason));
+    callbox.ring();
+  }
+
+  /** Runs after every change to a leg, and makes the one move that is due. */
+  #review() {
+    if (this.#bridged?.state === 'ended') {
+      if (!this.#bridged.soundsLikeMachine) return this.#callbox.hangUp();
+      this.#bridged = null;
+    }
+    if (this.state === 'connected') return;
+    if (this.state === 'closing') this.#dropWaitingPhones();
+
+    // Whoever is already talking to the visitor is judged before anyone may take over.
+    if (this.#bridged?.state === 'judging') return;
+    if (this.#bridged?.state === 'person') return this.#connect(this.#bridged);
+    const person = this.legs.find(isIn('person'));
+    if (person) return this.#connect(person);
+    if (this.#bridged) return;
+
+    const late = this.legs
+      .filter(isIn('judging'))
+      .find((leg) => leg.answeredLate);
+    if (late) this.#bridge(late);
+    else if (this.legs.every(isIn('ended'))) this.#callbox.hangUp();
+  }
+
+  // A key that answers the beep only takes the call: that person has not heard the visitor.
+  #onKey(leg, key) {
+    const isForCallbox =
+      leg === this.#bridged ||
+      (leg.state !== 'unconfirmed' && key === this.#doorTone);
+    if (this.state !== 'connected') this.#connect(leg);
+    if (isForCallbox) this.#callbox.press(key);
+  }
+
+  #onTimeUp() {
+    this.state = 'closing';
+    this.#review();
+  }
+
+  #dropWaitingPhones() {
+    for (const leg of this.legs.filter(isIn('ringing', 'unconfirmed'))) {
+      if (leg !== this.#bridged) leg.hangUp({hasTimedOut: true});
+    }
+  }
+
+  #connect(winner) {
+    this.state = 'connected';
+    clearTimeout(this.#ringTimer);
+    winner.takeAsPerson();
+    this.emit('connected', winner.phone);
+    if (winner !== this.#bridged) this.#bridge(winner);
+    for (const leg of this.legs) if (leg !== winner) leg.hangUp();
+  }
+
+  #bridge(leg) {
+    this.#bridged = leg;
+    this.#bridgedAt = performance.now();
+    this.#callbox.answer();
+    this.#callbox.audio.bridge(leg.audio);
+  }
+
+  #onEnd(reason) {
+    const bridged = this.#bridged;
+    if (bridged?.state === 'judging') bridged.takeAsPerson();
+    const isAnswered = Boolean(bridged) && !bridged.soundsLikeMachine;
+    const outcome = this.#outcomeFor(reason, isAnswered);
+    const bridgedMs = bridged ? performance.now() - this.#bridgedAt : 0;
+
+    this.state = 'ended';
+    clearTimeout(this.#ringTimer);
+    for (const leg of this.legs) leg.hangUp();
+    this.emit('ended', {
+      kind: isAnswered ? 'forwarded_call' : 'missed_call',
+      outcome,
+      phone: isAnswered ? bridged.phone : null,
+      durationSec: Math.round(bridgedMs / 1000),
+    });
+  }
+
+  #outcomeFor(reason, isAnswered) {
+    if (reason === 'failed' || reason === 'interrupted') return reason;
+    if (isAnswered) return 'answered';
+    const gaveUp = reason === 'hung_up';
+    const stillHadHope = !this.#bridged && this.legs.some(isIn('ringing'));
+    if (gaveUp && stillHadHope) return 'caller_hung_up';
+    if (this.legs.some((leg) => leg.soundsLikeMachine)) return 'voicemail';
+    return gaveUp ? 'caller_hung_up' : 'no_answer';
+  }
+}
+
+export {ForwardedCall};

@@ -1,0 +1,128 @@
+import {EventEmitter} from 'node:events';
+import {TrunkCall} from './trunkCall.js';
+
+const RESULTS_BY_STATUS = {
+  403: 'blocked',
+  433: 'blocked',
+  486: 'refused',
+  600: 'refused',
+  603: 'refused',
+  607: 'blocked',
+  608: 'blocked',
+};
+
+/**
+ * One phone's part in a call.
+ *
+ *   ringing -> judging -> person
+ *      |          |         ^
+ *      |          v         | a key
+ *      +----> unconfirmed --+          and from each of them: ended
+ *
+ * `judging` listens to an answer's first sound. `unconfirmed` waits for a key,
+ * because the phone is set to, or because it sounds like a machine.
+ * Emits 'change' when the phone moves it on, and 'key' (key) for each press.
+ */
+class PhoneLeg extends EventEmitter {
+  /** @type {'ringing' | 'judging' | 'unconfirmed' | 'person' | 'ended'} */
+  state = 'ringing';
+  answeredLate = false;
+  soundsLikeMachine = false;
+  /** Once ended, what to show on the phone's row, if the call told us anything. */
+  result;
+  #call;
+  #timings;
+  #lastPress;
+
+  /** @param {object} details a `phone`, and what a TrunkCall takes */
+  constructor(context, {phone, ...details}) {
+    super();
+    this.phone = phone;
+    this.audio = details.audio
+      .on('verdict', (verdict) => this.#onVerdict(verdict))
+      .on('key', (key) => this.#onKey(key, 'audio'));
+    this.#timings = context.timings;
+    this.#call = new TrunkCall(context, {...details, number: phone.number})
+      .on('answered', () => this.#onAnswer())
+      .on('key', (key) => this.#onKey(key, 'info'))
+      .on('refused', (status) => this.#onRefusal(status))
+      .on('ended', () => this.#onHangUp());
+  }
+
+  takeAsPerson() {
+    if (this.state !== 'ended') this.state = 'person';
+    this.soundsLikeMachine = false;
+  }
+
+  hangUp({hasTimedOut = false} = {}) {
+    if (this.state === 'ended') return;
+    this.result ??= this.#resultSoFar(hasTimedOut);
+    this.state = 'ended';
+    this.#call.hangUp();
+    this.audio.close();
+  }
+
+  #resultSoFar(hasTimedOut) {
+    if (this.state === 'person') return 'answered';
+    if (this.soundsLikeMachine) return 'voicemail';
+    if (this.state === 'judging') return undefined;
+    if (this.#call.hasRung) return 'no_answer';
+    return hasTimedOut ? 'unreachable' : undefined;
+  }
+
+  #onAnswer() {
+    this.answeredLate = this.#call.msSinceInvite >= this.#timings.earlyAnswerMs;
+    this.audio.start();
+    this.audio.judge();
+    if (this.phone.confirmAnswer) this.#askForKey();
+    else this.#enter('judging');
+  }
+
+  #onVerdict(verdict) {
+    if (this.state === 'person') return;
+    this.soundsLikeMachine = verdict === 'machine';
+    if (this.state !== 'judging') return;
+    if (this.soundsLikeMachine) this.#askForKey();
+    else this.#enter('person');
+  }
+
+  /** A phone that is bridged already is spared the beep. */
+  #askForKey() {
+    this.audio.beep();
+    this.#enter('unconfirmed');
+  }
+
+  // Some gateways report a press both ways. Its echo must not open the door.
+  #onKey(key, route) {
+    const last = this.#lastPress;
+    const at = performance.now();
+    const isEcho =
+      last?.key === key &&
+      last.route !== route &&
+      at - last.at < this.#timings.samePressMs;
+    if (isEcho) return;
+    this.#lastPress = {key, route, at};
+    this.emit('key', key);
+  }
+
+  #onRefusal(status) {
+    const hasRungOut = this.#call.hasRung && [408, 480, 487].includes(status);
+    this.result =
+      RESULTS_BY_STATUS[status] ?? (hasRungOut ? 'no_answer' : 'unreachable');
+    this.#onHangUp();
+  }
+
+  #onHangUp() {
+    // No voicemail hangs up before its greeting has begun.
+    if (this.state === 'judging') this.takeAsPerson();
+    this.hangUp();
+    this.emit('change');
+  }
+
+  #enter(state) {
+    this.state = state;
+    this.emit('change');
+  }
+}
+
+export {PhoneLeg};

@@ -1,0 +1,127 @@
+import {EventEmitter} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {startMedia} from '../media/media.js';
+import {localAddressToward, openTransport} from '../sip/transport.js';
+import {TrunkHosts} from '../sip/trunkHosts.js';
+import {UserAgent} from '../sip/userAgent.js';
+import {handleBuzz} from './buzz.js';
+import {Callbox} from './callbox.js';
+import {ringOnce} from './testRing.js';
+import {defaultTimings} from './timings.js';
+import {Trunk} from './trunk.js';
+
+const CHECK_EVERY_MS = 20;
+
+/** Opens the trunk's addresses, the SIP port and the audio thread, or none of them. */
+async function openNetwork({sip, rtpPorts, trunk, timings, logger}) {
+  const hosts = await TrunkHosts.find(trunk, (error) =>
+    logger.warn({err: error}, 'The trunk could not be looked up'),
+  );
+  let transport;
+  try {
+    transport = await openTransport(sip);
+    const publicAddress =
+      sip.publicAddress ??
+      (sip.host === '0.0.0.0'
+        ? await localAddressToward(hosts.peer)
+        : sip.host);
+    const media = await startMedia({
+      host: sip.host,
+      publicAddress,
+      ports: rtpPorts,
+      allowed: hosts.trusted,
+      timings,
+    });
+    hosts.on('change', () => media.allow(hosts.trusted));
+    return {hosts, transport, media, publicAddress};
+  } catch (error) {
+    hosts.stop();
+    await transport?.close();
+    throw error;
+  }
+}
+
+/** Starts taking buzzer calls. Its `events` emit 'ringing' ({seconds}) and 'ended' ({outcome}). */
+async function startPhoneService(options) {
+  const {trunk: settings, services, logger} = options;
+  const timings = {...defaultTimings, ...options.timings};
+  const {hosts, transport, media, publicAddress} = await openNetwork({
+    ...options,
+    timings,
+  });
+  /** For each call in progress, its promise and the function that cuts it off. */
+  const calls = new Map();
+  let isDraining = false;
+
+  function track(call, interrupt) {
+    calls.set(call, interrupt);
+    call.then(() => calls.delete(call));
+  }
+
+  function refusalFor({peer}) {
+    if (!hosts.mayCall(peer.address)) return 403;
+    // Pings too, so that a dispatcher in front of us sends its calls elsewhere.
+    if (isDraining) return 503;
+  }
+
+  function onCall(call) {
+    const callbox = new Callbox(call, timings);
+    track(handleBuzz(context, callbox, trunk.numbersOf(call)), () =>
+      callbox.hangUp({status: 503, reason: 'interrupted'}),
+    );
+  }
+
+  function ringPhone(target) {
+    const stopper = new AbortController();
+    track(ringOnce(context, target, stopper.signal), () => stopper.abort());
+  }
+
+  async function drain() {
+    isDraining = true;
+    while (calls.size > 0) await Promise.all(calls.keys());
+    for (let ms = 0; ms < timings.lastWordsMs; ms += CHECK_EVERY_MS) {
+      if (agent.status().unansweredRequests === 0) break;
+      await sleep(CHECK_EVERY_MS);
+    }
+  }
+
+  async function stop() {
+    isDraining = true;
+    trunk.stop();
+    hosts.stop();
+    for (const interrupt of calls.values()) interrupt();
+    await agent.close();
+    await media.stop();
+  }
+
+  const {user, password = ''} = settings;
+  const agent = new UserAgent(transport, {
+    publicAddress,
+    credentials: user ? {user, password} : undefined,
+    isTrusted: (address) => hosts.isTrusted(address),
+    refusalFor,
+    onCall,
+    onError: (error) => logger.error({err: error}, 'A SIP message failed'),
+  });
+  const trunk = new Trunk({settings, agent, hosts, timings, logger});
+  const events = new EventEmitter();
+  const {buzzes} = services;
+  const context = {buzzes, trunk, media, timings, events, logger};
+  let stopped;
+
+  return {
+    address: transport.address,
+    events,
+    ringPhone,
+    drain,
+    stop: () => (stopped ??= stop()),
+    status: () => ({
+      calls: calls.size,
+      trunk: trunk.state,
+      audioLegs: media.status().legs,
+      ...agent.status(),
+    }),
+  };
+}
+
+export {startPhoneService};

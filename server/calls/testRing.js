@@ -1,0 +1,56 @@
+import {PhoneLeg} from './phoneLeg.js';
+import {RetryQueue} from './retryQueue.js';
+
+/** Resolves once the phone has been tried. A person hears the beep for a moment. */
+function tryLeg(leg, {ringMs, testBeepMs}, signal) {
+  return new Promise((resolve) => {
+    const finish = (options) => {
+      clearTimeout(timer);
+      leg.hangUp(options);
+      resolve();
+    };
+    const onPerson = () => {
+      leg.audio.beep();
+      clearTimeout(timer);
+      timer = setTimeout(finish, testBeepMs);
+    };
+    let timer = setTimeout(finish, ringMs, {hasTimedOut: true});
+
+    leg.on('change', () => {
+      if (leg.state === 'person') onPerson();
+      else if (leg.state !== 'judging') finish();
+    });
+    leg.once('key', () => {
+      leg.takeAsPerson();
+      onPerson();
+    });
+    signal.addEventListener('abort', () => finish());
+    if (signal.aborted) finish();
+  });
+}
+
+/**
+ * "Ring this phone": calls it from the unit's number, and notes on its row what happened.
+ * @param {import('./buzz.js').Context} context
+ */
+async function ringOnce(context, {unit, phone}, signal) {
+  const {buzzes, media, timings, logger} = context;
+  try {
+    const audio = await media.openLeg();
+    const leg = new PhoneLeg(context, {
+      phone: {...phone, confirmAnswer: false},
+      audio,
+      offer: audio.offer(),
+      unitNumber: unit.phoneNumber,
+      retries: new RetryQueue(timings.trunkRetryMs),
+      order: 0,
+    });
+    await tryLeg(leg, timings, signal);
+    if (leg.result) buzzes.notePhoneResult(phone, leg.result, {always: true});
+  } catch (error) {
+    logger.error({err: error}, 'A phone could not be rung');
+    buzzes.notePhoneResult(phone, 'unreachable', {always: true});
+  }
+}
+
+export {ringOnce};

@@ -1,0 +1,46 @@
+/** Every time that shapes a call, in ms. */
+const defaultTimings = {
+  /** How long the phones ring. */
+  ringMs: 30_000,
+  /** How long a call waits for the database before it is refused. */
+  admitMs: 5000,
+  longestCallMs: 10 * 60_000,
+  /** A bridged call ends after this long with no packet from either side. */
+  noAudioMs: 60_000,
+
+  // Telling a person from a voicemail. No carrier has confirmed these values.
+  /** An answer sooner than this after the phone's INVITE is judged before it is connected. */
+  earlyAnswerMs: 5000,
+  /** Unbroken talk for longer than this is a suspected machine. */
+  machineTalkMs: 2000,
+  /** A pause this long after a hello is a person. */
+  helloPauseMs: 500,
+  /** So is an answer that says nothing for this long. */
+  quietMs: 2000,
+  beepEveryMs: 1000,
+
+  /** From the callbox's ACK to the first key that it is sent. */
+  firstKeyMs: 250,
+  /** The shortest press that the callbox is sent. */
+  keyMs: 300,
+  doorRepeatMs: 1000,
+  /** From the end of the last door tone to hanging up. */
+  doorHangUpMs: 1000,
+  /** One key by both RFC 4733 and INFO within this time is one press. */
+  samePressMs: 1000,
+
+  /** Between retries on a trunk that takes one call a second. */
+  trunkRetryMs: 1050,
+  /** How long the unit's number is shown after the trunk has refused a buzzer's. */
+  ownCallerIdMs: 60 * 60_000,
+  /** A trunk that leaves an INVITE unanswered for this long is reported down. */
+  trunkSilenceMs: 10_000,
+  registerRetryMs: 15_000,
+
+  /** How long "Ring this phone" beeps at the person who answers. */
+  testBeepMs: 2500,
+  /** How long a draining server goes on repeating its last BYEs and CANCELs. */
+  lastWordsMs: 2000,
+};
+
+export {defaultTimings};
