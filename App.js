@@ -1,0 +1,75 @@
+import {createStackNavigator} from '@react-navigation/stack';
+import {useSelector} from 'react-redux';
+
+import useConnectionWatch from './src/hooks/useConnectionWatch';
+import useCrashReports from './src/hooks/useCrashReports';
+import {selectToken} from './src/redux/session';
+import SignedInWork from './src/views/SignedInWork';
+import Account from './src/views/account/Account';
+import ChangeEmail from './src/views/account/ChangeEmail';
+import ChangePassword from './src/views/account/ChangePassword';
+import DeleteAccount from './src/views/account/DeleteAccount';
+import EmailStep from './src/views/addUnit/EmailStep';
+import NumberStep from './src/views/addUnit/NumberStep';
+import PlaceStep from './src/views/addUnit/PlaceStep';
+import PlanStep from './src/views/addUnit/PlanStep';
+import ForgotPassword from './src/views/auth/ForgotPassword';
+import ResetPassword from './src/views/auth/ResetPassword';
+import SignIn from './src/views/auth/SignIn';
+import SignUp from './src/views/auth/SignUp';
+import Welcome from './src/views/auth/Welcome';
+import PhoneForm from './src/views/forwarding/PhoneForm';
+import RenameUnit from './src/views/settings/RenameUnit';
+import UnitHome from './src/views/unitHome/UnitHome';
+import Units from './src/views/units/Units';
+
+const Stack = createStackNavigator();
+
+const screenOptions = {headerShown: false, cardStyle: {flex: 1}};
+
+const App = () => {
+  const token = useSelector(selectToken);
+  useConnectionWatch();
+  useCrashReports();
+
+  return (
+    <>
+      {token && <SignedInWork key={token} token={token} />}
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
+        {token ? (
+          <>
+            <Stack.Screen name="units" component={Units} />
+            <Stack.Screen name="placeStep" component={PlaceStep} />
+            <Stack.Screen name="planStep" component={PlanStep} />
+            <Stack.Screen name="numberStep" component={NumberStep} />
+            <Stack.Screen name="emailStep" component={EmailStep} />
+            <Stack.Screen name="unit" component={UnitHome} />
+            <Stack.Screen name="phoneForm" component={PhoneForm} />
+            <Stack.Screen name="renameUnit" component={RenameUnit} />
+            <Stack.Screen name="account" component={Account} />
+            <Stack.Screen name="changeEmail" component={ChangeEmail} />
+            <Stack.Screen name="changePassword" component={ChangePassword} />
+            <Stack.Screen name="deleteAccount" component={DeleteAccount} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="welcome" component={Welcome} />
+            <Stack.Screen name="signUp" component={SignUp} />
+            <Stack.Screen name="signIn" component={SignIn} />
+            <Stack.Screen name="forgotPassword" component={ForgotPassword} />
+          </>
+        )}
+        <Stack.Screen
+          name="resetPassword"
+          component={ResetPassword}
+          navigationKey={token ?? 'signedOut'}
+        />
+      </Stack.Navigator>
+    </>
+  );
+};
+
+export default App;

@@ -1,0 +1,42 @@
+import {queryClient, refresh, updateCached} from './cache';
+import {logKey} from './log';
+import {listKey} from './unitLists';
+import {unitsKey} from './units';
+
+const withEntry = (unit, entry) => {
+  const isLatest = !unit.lastEntry || entry.at >= unit.lastEntry.at;
+  return unit.id === entry.unitId && isLatest
+    ? {...unit, lastEntry: entry}
+    : unit;
+};
+
+const handlers = {
+  // Whatever happened while the socket was closed is caught up here.
+  ready: () =>
+    queryClient
+      .getQueryCache()
+      .findAll({predicate: ({meta}) => !meta?.fleeting})
+      .forEach(({queryKey}) => refresh(queryKey)),
+
+  entry: ({entry}) => {
+    refresh(logKey(entry.unitId));
+    updateCached(unitsKey, (units) =>
+      units.map((unit) => withEntry(unit, entry)),
+    );
+  },
+
+  changed: ({unitId, resource}) => {
+    if (resource !== 'unit') {
+      refresh(listKey(resource, unitId));
+    }
+    // A unit carries the count of its phones.
+    if (resource === 'unit' || resource === 'phones') {
+      refresh(unitsKey);
+    }
+  },
+};
+
+/** Brings the cache in line with one message of the event socket. */
+const applyServerEvent = (event) => handlers[event.type]?.(event);
+
+export {applyServerEvent};

@@ -1,0 +1,33 @@
+import {useQuery} from '@tanstack/react-query';
+
+import {refresh} from './cache';
+import {request} from './client';
+import {useUnitRequest} from './units';
+
+const numbersKey = ['numbers'];
+
+/** Its data is `{items: [{number}], nearby: [{areaCode, place}]}`. It waits for an area code. */
+const useFreeNumbers = ({country, region, areaCode}) =>
+  useQuery({
+    queryKey: [...numbersKey, country, region, areaCode],
+    queryFn: () =>
+      request('get', '/numbers', undefined, {
+        params: {country, region, areaCode},
+      }),
+    enabled: Boolean(areaCode),
+    staleTime: 0,
+    meta: {fleeting: true},
+  });
+
+/** A refusal reloads the list, since the number was most likely taken meanwhile. */
+const useReserveNumber = (unitId) =>
+  useUnitRequest(unitId, 'post', '/number', {
+    onError: () => {
+      refresh(numbersKey);
+    },
+  });
+
+const useReleaseNumber = (unitId) =>
+  useUnitRequest(unitId, 'delete', '/number');
+
+export {useFreeNumbers, useReleaseNumber, useReserveNumber};

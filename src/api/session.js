@@ -1,0 +1,54 @@
+import {persistQueryClient} from '@tanstack/react-query-persist-client';
+
+import {reportError} from '../native/crashReports';
+import {clearToken, loadToken, saveToken} from '../native/tokenStorage';
+import {selectToken, signedIn, signedOut} from '../redux/session';
+import store from '../redux/store';
+import {forgetAccountData, persistOptions, queryClient} from './cache';
+
+/** The mutation key of requests that end the token on purpose, and deal with that themselves. */
+const endsToken = ['endsToken'];
+
+const currentToken = () => selectToken(store.getState());
+
+/** The server no longer accepts `token`. Late news about one that was replaced changes nothing. */
+const expireToken = (token) => {
+  const expected = queryClient.isMutating({mutationKey: endsToken}) > 0;
+  if (token === currentToken() && !expected) {
+    store.dispatch(signedOut({expired: true}));
+  }
+};
+
+const keepTokenSaved = () => {
+  let saved = currentToken();
+  store.subscribe(() => {
+    if (currentToken() === saved) {
+      return;
+    }
+    saved = currentToken();
+    if (saved) {
+      saveToken(saved).catch(reportError);
+    } else {
+      forgetAccountData();
+      clearToken().catch(reportError);
+    }
+  });
+};
+
+/** Brings back the token and the cached lists of the last run, with no need for a network. */
+const restoreSession = async () => {
+  const [, cacheRestored] = persistQueryClient(persistOptions);
+  const [token] = await Promise.all([
+    loadToken().catch(reportError),
+    cacheRestored.catch(reportError),
+  ]);
+  if (token) {
+    store.dispatch(signedIn(token));
+  } else {
+    forgetAccountData();
+  }
+  queryClient.invalidateQueries();
+  keepTokenSaved();
+};
+
+export {currentToken, endsToken, expireToken, restoreSession};

@@ -1,0 +1,38 @@
+import {useMutation, useQuery} from '@tanstack/react-query';
+
+import {dropItem, storeItem} from './cache';
+import {fetchItems, request} from './client';
+import useCreate from './useCreate';
+
+/** @typedef {'phones'|'keys'|'schedules'} Resource */
+
+const listKey = (resource, unitId) => [resource, unitId];
+
+const listPath = (resource, unitId) => `/units/${unitId}/${resource}`;
+
+/** @param {Resource} resource */
+const useUnitList = (resource, unitId) =>
+  useQuery({
+    queryKey: listKey(resource, unitId),
+    queryFn: () => fetchItems(listPath(resource, unitId)),
+  });
+
+/** Changes the item whose `id` is among the values, or else creates one. */
+const useSaveItem = (resource, unitId) => {
+  const create = useCreate();
+  const path = listPath(resource, unitId);
+  return useMutation({
+    mutationFn: ({id, ...values}) =>
+      id ? request('patch', `${path}/${id}`, values) : create(path, values),
+    onSuccess: (item) => storeItem(listKey(resource, unitId), item),
+  });
+};
+
+const useDeleteItem = (resource, unitId) =>
+  useMutation({
+    mutationFn: (id) =>
+      request('delete', `${listPath(resource, unitId)}/${id}`),
+    onSuccess: (reply, id) => dropItem(listKey(resource, unitId), id),
+  });
+
+export {listKey, listPath, useDeleteItem, useSaveItem, useUnitList};

@@ -1,0 +1,29 @@
+const account = {
+  title: 'Account',
+  profile: 'Profile',
+  device: 'This device',
+  language: 'Language',
+  signOut: 'Sign out',
+  email: {
+    title: 'Change email',
+    text: 'You will sign in with the new address.',
+    new: 'New email',
+    changed: 'Your email was changed.',
+  },
+  password: {
+    title: 'Change password',
+    text: 'Your other devices will be signed out.',
+    current: 'Current password',
+    new: 'New password',
+    changed: 'Your password was changed.',
+  },
+  delete: {
+    title: 'Delete account',
+    warning: 'This cannot be undone',
+    text: 'Your plans are cancelled, your numbers are released, and your units, keys and logs are removed. Ask your building to change the buzzer’s number first.',
+    submit: 'Delete my account',
+    done: 'Your account was deleted.',
+  },
+};
+
+export default account;

@@ -1,0 +1,44 @@
+const auth = {
+  welcome: {
+    promise: 'Answer your buzzer from any phone.',
+    explanation:
+      'One local number rings everyone at home, and lets guests in with a link. Nothing to install in the building.',
+    coverage: 'For buildings in Canada and the United States.',
+    practice: 'Practice mode: no real phone rings.',
+    expired: 'Your session has ended. Sign in again.',
+  },
+  signUp: {
+    title: 'Sign up',
+    heading: 'Create your account',
+    text: 'One account holds all your units, on your phone and on the web.',
+    submit: 'Create account',
+    toSignIn: 'I already have an account',
+  },
+  signIn: {
+    title: 'Sign in',
+    heading: 'Welcome back',
+    text: 'Use the email that you signed up with.',
+    forgot: 'Forgot your password?',
+  },
+  forgot: {
+    title: 'Forgotten password',
+    heading: 'Get a link by email',
+    text: 'The link lets you choose a new password.',
+    submit: 'Send the link',
+    sentTitle: 'Check your email',
+    sentText:
+      'If an account uses {{email}}, a link is on its way. It works once, and expires soon.',
+    practice:
+      'In practice mode, unless a mail server is set, the link is printed on the server’s console.',
+    back: 'Back to sign in',
+  },
+  reset: {
+    title: 'Reset password',
+    heading: 'Choose a new password',
+    submit: 'Save and sign in',
+    invalid: 'This link no longer works',
+    askAgain: 'Ask for a new link',
+  },
+};
+
+export default auth;

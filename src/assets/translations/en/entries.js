@@ -1,0 +1,29 @@
+const entries = {
+  kinds: {
+    forwarded_call: 'Buzzer call',
+    fob_entry: 'Virtual key',
+    schedule_entry: 'Schedule',
+    missed_call: 'Missed call',
+  },
+  sources: {
+    forwarded_call: 'Answered by {{name}}',
+    fob_entry: 'Key: {{name}}',
+    schedule_entry: 'Schedule: {{name}}',
+  },
+  outcomes: {
+    ringing: 'Ringing',
+    answered: 'Forwarded',
+    opened: 'Door opened',
+    no_answer: 'No one answered',
+    caller_hung_up: 'The visitor hung up',
+    voicemail: 'Went to voicemail',
+    paused: 'Forwarding was paused',
+    no_phones: 'No phones to ring',
+    plan_inactive: 'Rejected: no active plan',
+    busy: 'Rejected: the line was busy',
+    failed: 'The call failed',
+    interrupted: 'The call was interrupted',
+  },
+};
+
+export default entries;

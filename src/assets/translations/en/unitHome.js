@@ -1,0 +1,37 @@
+const unitHome = {
+  tabs: {
+    forwarding: 'Forwarding',
+    keys: 'Keys',
+    schedules: 'Schedules',
+    log: 'Log',
+    settings: 'Settings',
+  },
+  number: 'Buzzer number',
+  managerEmail: 'Manager’s email',
+  pause: 'Pause forwarding',
+  pauseHint: 'Phones stay quiet. Keys and schedules still open the door.',
+  noEntriesToday: 'No one has buzzed today.',
+  seeLog: 'See the rest in the log',
+  checklist: {
+    title: 'Before your first buzz',
+    progress: '{{done}} of {{total}} done',
+    phone: {
+      title: 'Add a phone',
+      text: 'It rings when someone buzzes.',
+    },
+    manager: {
+      title: 'Tell the manager',
+      text: 'The email is ready to send.',
+    },
+    buzz: {
+      title: 'Try the buzzer',
+      text: 'Buzz yourself from the lobby, answer, and press {{tone}}.',
+    },
+    practiceBuzz: {
+      title: 'Try the buzzer',
+      text: 'Buzz from the practice callbox, answer, and press {{tone}}.',
+    },
+  },
+};
+
+export default unitHome;

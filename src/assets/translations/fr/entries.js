@@ -1,0 +1,29 @@
+const entries = {
+  kinds: {
+    forwarded_call: 'Appel de l’interphone',
+    fob_entry: 'Clé virtuelle',
+    schedule_entry: 'Horaire',
+    missed_call: 'Appel manqué',
+  },
+  sources: {
+    forwarded_call: 'Répondu par {{name}}',
+    fob_entry: 'Clé : {{name}}',
+    schedule_entry: 'Horaire : {{name}}',
+  },
+  outcomes: {
+    ringing: 'Sonnerie en cours',
+    answered: 'Appel renvoyé',
+    opened: 'Porte ouverte',
+    no_answer: 'Aucune réponse',
+    caller_hung_up: 'Le visiteur a raccroché',
+    voicemail: 'Boîte vocale',
+    paused: 'Le renvoi était suspendu',
+    no_phones: 'Aucun téléphone à faire sonner',
+    plan_inactive: 'Rejeté : aucun forfait actif',
+    busy: 'Rejeté : ligne occupée',
+    failed: 'L’appel a échoué',
+    interrupted: 'L’appel a été interrompu',
+  },
+};
+
+export default entries;

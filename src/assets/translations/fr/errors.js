@@ -1,0 +1,104 @@
+import {limits} from '../../../../rules/limits';
+
+const errors = {
+  required: 'Remplissez ce champ.',
+  invalid_value: 'Cette valeur n’est pas valide.',
+  name_too_long: `Utilisez au plus ${limits.nameLength} caractères.`,
+  label_too_long: `Utilisez au plus ${limits.labelLength} caractères.`,
+
+  email_invalid: 'Entrez une adresse comme nom@example.com.',
+  email_taken: 'Un compte utilise déjà ce courriel.',
+  password_too_short: `Utilisez au moins ${limits.passwordMinLength} caractères.`,
+  password_too_long: `Utilisez au plus ${limits.passwordMaxLength} caractères.`,
+  wrong_credentials: 'Le courriel ou le mot de passe est incorrect.',
+  wrong_password: 'Ce mot de passe est incorrect.',
+  reset_link_invalid:
+    'Ce lien a expiré ou a déjà servi. Demandez-en un nouveau.',
+  reset_unavailable:
+    'Ce service ne peut pas envoyer de courriel ni réinitialiser un mot de passe. Communiquez avec son exploitant.',
+
+  region_unknown: 'Choisissez une province ou un État.',
+  region_unsupported:
+    'Cette région n’est pas desservie. Le service couvre le Canada et les États-Unis, sauf les territoires canadiens et l’Alaska.',
+  area_code_invalid: 'Entrez un indicatif régional de 3 chiffres.',
+  area_code_region:
+    'Cet indicatif ne dessert pas la province ou l’État choisi.',
+  region_locked: 'Libérez le numéro avant de changer de région.',
+  time_zone_unknown: 'Choisissez un fuseau horaire dans la liste.',
+  door_tone_invalid: 'Choisissez une touche : 0 à 9, # ou *.',
+  unit_limit: `Un compte peut avoir jusqu’à ${limits.unitsPerAccount} logements.`,
+
+  receipt_invalid: 'Cet achat n’a pas pu être vérifié.',
+  receipt_used: 'Cet achat sert déjà à un autre logement.',
+  plan_active: 'Ce logement a déjà un forfait actif.',
+  plan_inactive: 'Ce logement a besoin d’un forfait actif.',
+  plan_ended: 'La période payée est terminée. Choisissez un nouveau forfait.',
+  plan_busy:
+    'Ce forfait est en cours de modification. Réessayez dans un instant.',
+  payment_declined: 'Le paiement a été refusé.',
+  billing_unavailable:
+    'La facturation n’a pas répondu et rien n’a changé. Réessayez.',
+  refund_unavailable:
+    'Le remboursement n’est possible que dans les 14 premiers jours du premier forfait du compte.',
+
+  number_taken: 'Ce numéro n’est plus disponible',
+  number_already_set: 'Ce logement a déjà un numéro. Libérez-le d’abord.',
+  number_needed: 'Ce logement a d’abord besoin d’un numéro.',
+  confirm_mismatch: 'Tapez le numéro du logement pour confirmer.',
+
+  phone_required: 'Entrez un numéro de téléphone.',
+  phone_invalid:
+    'Ce n’est pas un numéro de téléphone. Entrez 10 chiffres, comme (514) 234-5678.',
+  phone_incomplete: 'Ce numéro est incomplet. Entrez les 10 chiffres.',
+  phone_area_code_missing: 'Il manque l’indicatif régional.',
+  phone_area_code_unknown: 'Cet indicatif régional n’existe pas.',
+  phone_too_long: 'Ce numéro a trop de chiffres.',
+  phone_extension:
+    'Un numéro avec poste ne peut pas être appelé. Utilisez une ligne directe.',
+  phone_abroad:
+    'Les numéros hors du Canada et des États-Unis ne peuvent pas être appelés.',
+  phone_premium: 'Les numéros à tarif majoré ne peuvent pas être appelés.',
+  phone_service_code:
+    'Les codes de service et les numéros spéciaux ne peuvent pas être appelés.',
+  phone_in_pool:
+    'C’est un numéro de Virtual Buzzer. Entrez un téléphone auquel une personne répond.',
+  phone_duplicate: 'Ce numéro est déjà dans la liste.',
+  phone_limit: `Un logement peut faire sonner jusqu’à ${limits.phonesPerUnit} téléphones.`,
+  order_mismatch: 'La liste a changé entre-temps. Rechargez-la et réessayez.',
+  ring_limit: `Les appels d’essai sont limités à ${limits.testRingsPerDay} par jour.`,
+
+  time_invalid: 'Entrez une heure, comme 09:00.',
+  date_invalid: 'Entrez une date, comme 2027-03-15.',
+  days_required: 'Choisissez au moins un jour.',
+  days_outside_dates: 'Aucun des jours choisis ne tombe entre ces dates.',
+  times_equal:
+    'La fin doit différer du début. Pour toute la journée, mettez de 00:00 à 00:00.',
+  end_before_start: 'La fin doit venir après le début.',
+  key_limit: `Un logement peut avoir jusqu’à ${limits.activeKeysPerUnit} clés actives.`,
+  key_revoked: 'Cette clé a été révoquée et ne peut plus être modifiée.',
+  schedule_limit: `Un logement peut avoir jusqu’à ${limits.schedulesPerUnit} horaires.`,
+  schedule_ended:
+    'Cet horaire est terminé. Donnez-lui d’abord une nouvelle date.',
+
+  unauthorized: 'Connectez-vous pour continuer.',
+  not_found: 'Cet élément est introuvable.',
+  bad_request: 'La requête est illisible. Envoyez du JSON.',
+  body_too_large: 'La requête est trop volumineuse.',
+  idempotency_conflict:
+    'Un essai précédent a déjà été enregistré avec d’autres valeurs. Vérifiez la liste avant de réessayer.',
+  too_many_requests:
+    'Trop de tentatives. Attendez quelques minutes et réessayez.',
+  unavailable:
+    'Le service est indisponible pour le moment. Réessayez dans un instant.',
+  internal: 'Un problème est survenu de notre côté. Réessayez.',
+
+  offline: 'Vous êtes hors ligne. Le chargement reprendra à votre retour.',
+  unreachable: 'Le serveur est injoignable. Vérifiez votre connexion.',
+  timeout: 'Le serveur met trop de temps à répondre.',
+  unexpected: 'Un problème est survenu. Réessayez.',
+  store_refused: 'Le paiement a été refusé et rien ne vous a été facturé.',
+  store_timeout:
+    'La boutique n’a pas répondu. Réessayez : vous ne paierez pas deux fois.',
+};
+
+export default errors;

@@ -1,0 +1,44 @@
+const forwarding = {
+  title: 'Téléphones qui sonnent',
+  used: '{{used}} sur {{limit}}',
+  add: 'Ajouter un téléphone',
+  edit: 'Modifier le téléphone',
+  empty: {
+    title: 'Les appels de l’interphone resteront sans réponse',
+    text: 'La liste ne contient aucun téléphone.',
+    action: 'Ajouter un premier téléphone',
+  },
+  howItRings:
+    'Tous sonnent ensemble. Le premier qui répond fait le {{tone}} pour ouvrir.',
+  reorder: 'Réordonner',
+  moveUp: 'Monter {{name}}',
+  moveDown: 'Descendre {{name}}',
+  moved: '{{name}} : position {{position}} sur {{total}}.',
+  ring: 'Sonner',
+  ringPhone: 'Faire sonner ce téléphone : {{name}}',
+  ringing: 'Appel de {{name}}. Essais restants aujourd’hui : {{ringsLeft}}.',
+  troubles: {
+    refused: 'Injoignable : le dernier appel a été refusé.',
+    blocked: 'Injoignable : le dernier appel a été bloqué.',
+    voicemail: 'Injoignable : la boîte vocale a pris le dernier appel.',
+    unreachable: 'Injoignable. Vérifiez le numéro.',
+  },
+  form: {
+    name: 'Nom',
+    nameExample: 'Mon téléphone',
+    number: 'Numéro de téléphone',
+    numberHint: 'Un cellulaire ou une ligne fixe au Canada ou aux États-Unis.',
+    confirmAnswer: 'Appuyer sur une touche pour répondre',
+    confirmAnswerHint:
+      'Activez cette option si la boîte vocale de ce téléphone prend les appels avant tout le monde.',
+  },
+  delete: {
+    action: 'Supprimer le téléphone',
+    title: 'Supprimer {{name}}?',
+    text: 'Il ne sonnera plus lors des visites.',
+    lastText:
+      'C’est le seul téléphone : les appels de l’interphone resteront sans réponse.',
+  },
+};
+
+export default forwarding;

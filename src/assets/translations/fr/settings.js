@@ -1,0 +1,60 @@
+const settings = {
+  unit: 'Logement',
+  rename: 'Renommer le logement',
+  timeZone: 'Fuseau horaire',
+  doorTone: {
+    title: 'Tonalité d’ouverture',
+    value: 'Touche {{tone}}',
+    text: 'La touche que vous pressez pendant l’appel pour ouvrir. Les clés virtuelles et les horaires l’envoient pour vous. C’est souvent le 9 ou le 6.',
+  },
+  notifications: {
+    title: 'Me notifier pour',
+    call: 'Appels pris ou manqués',
+    fob: 'Entrées par clé virtuelle',
+    schedule: 'Entrées par horaire',
+  },
+  plan: {
+    title: 'Forfait',
+    interval: 'Période de facturation',
+    note: 'Une nouvelle période s’applique au prochain renouvellement.',
+    renew: 'Renouveler automatiquement',
+    renewsOn: 'Renouvellement le {{date}}',
+    endsOn: 'Prend fin le {{date}}',
+    buyNew: 'Payer autrement',
+    buyNewHint: 'Remplacez ce forfait par un nouveau.',
+  },
+  keepPlan: 'Garder mon forfait',
+  typeNumber: 'Tapez {{number}} pour confirmer',
+  refund: {
+    action: 'Demander un remboursement',
+    until: 'Offert jusqu’au {{date}}',
+    title: 'Rembourser votre premier forfait?',
+    text: 'Vous êtes remboursé et les appels cessent aussitôt. Un compte n’a droit qu’à un seul remboursement.',
+    confirm: 'Rembourser et mettre fin',
+    done: 'Votre forfait a été remboursé.',
+  },
+  cancel: {
+    action: 'Annuler le forfait',
+    title: 'Annuler votre forfait?',
+    text: 'Les appels cessent aussitôt et les visiteurs entendent une tonalité d’occupation. Vous gardez votre numéro et pouvez reprendre sans frais jusqu’à la fin de la période payée. Pour profiter de cette période, désactivez plutôt le renouvellement automatique.',
+    confirm: 'Annuler maintenant',
+    done: 'Votre forfait a été annulé.',
+  },
+  release: {
+    action: 'Libérer le numéro',
+    title: 'Libérer ce numéro?',
+    text: 'Vous ne pourrez pas le récupérer. L’interphone cessera de fonctionner jusqu’à ce que l’immeuble passe à votre prochain numéro. Votre forfait n’est pas annulé.',
+    confirm: 'Libérer définitivement',
+    done: 'Le numéro a été libéré.',
+  },
+  delete: {
+    action: 'Supprimer le logement',
+    title: 'Supprimer {{label}}?',
+    withNumber:
+      'Son forfait prend fin, son numéro est libéré définitivement, et ses téléphones, clés, horaires et journal sont supprimés.',
+    paid: 'Son forfait prend fin et ses données sont supprimées. S’il n’a jamais eu de numéro, votre paiement servira à votre prochain logement.',
+    unpaid: 'Il n’a ni forfait ni numéro : il n’y a rien d’autre à annuler.',
+  },
+};
+
+export default settings;

@@ -1,0 +1,38 @@
+const unitHome = {
+  tabs: {
+    forwarding: 'Renvoi',
+    keys: 'Clés',
+    schedules: 'Horaires',
+    log: 'Journal',
+    settings: 'Réglages',
+  },
+  number: 'Numéro de l’interphone',
+  managerEmail: 'Courriel au gestionnaire',
+  pause: 'Suspendre le renvoi',
+  pauseHint:
+    'Aucun téléphone ne sonne. Les clés et les horaires ouvrent encore la porte.',
+  noEntriesToday: 'Personne n’a sonné aujourd’hui.',
+  seeLog: 'Voir la suite dans le journal',
+  checklist: {
+    title: 'Avant le premier appel',
+    progress: '{{done}} sur {{total}}',
+    phone: {
+      title: 'Ajouter un téléphone',
+      text: 'Il sonnera à chaque visite.',
+    },
+    manager: {
+      title: 'Aviser le gestionnaire',
+      text: 'Le courriel est prêt à partir.',
+    },
+    buzz: {
+      title: 'Essayer l’interphone',
+      text: 'Sonnez depuis le hall, répondez et faites le {{tone}}.',
+    },
+    practiceBuzz: {
+      title: 'Essayer l’interphone',
+      text: 'Sonnez depuis l’interphone d’essai, répondez et faites le {{tone}}.',
+    },
+  },
+};
+
+export default unitHome;

@@ -1,0 +1,122 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {radius, space} from '../assets/theme';
+import useColors from '../hooks/useColors';
+import useLayout from '../hooks/useLayout';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+/**
+ * A small box on a dimmed page, shown for as long as it is mounted. As a `sheet`, it rises from the foot of a phone.
+ * `top` stays in place while the children scroll.
+ */
+const Dialog = ({
+  title,
+  sheet = false,
+  tall = false,
+  top,
+  onClose,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const {width, height} = useWindowDimensions();
+  const docked = !useLayout().isWide && sheet;
+
+  return (
+    <Modal
+      isVisible
+      avoidKeyboard
+      statusBarTranslucent
+      deviceWidth={width}
+      deviceHeight={height}
+      animationIn={docked ? 'slideInUp' : 'fadeIn'}
+      animationInTiming={200}
+      backdropOpacity={0.6}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={styles.backdrop}
+          onPress={onClose}
+        />
+      }
+      onBackButtonPress={onClose}
+      style={[
+        styles.frame,
+        {paddingTop: insets.top + space.s},
+        docked ? styles.dockedFrame : styles.floatingFrame,
+      ]}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.box,
+          {backgroundColor: colors.card},
+          docked
+            ? [styles.docked, {paddingBottom: insets.bottom}]
+            : styles.floating,
+          tall && styles.tall,
+        ]}
+      >
+        <View style={styles.heading}>
+          <AppText variant="title" level={2} style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </View>
+        {top && <View style={styles.top}>{top}</View>}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  backdrop: {flex: 1, backgroundColor: '#000000'},
+  frame: {margin: 0},
+  dockedFrame: {justifyContent: 'flex-end'},
+  floatingFrame: {paddingHorizontal: space.s, paddingBottom: space.s},
+  box: {flexShrink: 1, overflow: 'hidden'},
+  docked: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  floating: {
+    width: '96%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    borderRadius: radius.sheet,
+  },
+  tall: {height: 620},
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    padding: space.s,
+    paddingLeft: space.l,
+  },
+  title: {flex: 1, alignSelf: 'center', paddingTop: space.xs},
+  top: {paddingHorizontal: space.l, paddingBottom: space.s},
+  body: {padding: space.l, paddingTop: 0, gap: space.m},
+});
+
+export default Dialog;

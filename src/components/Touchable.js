@@ -1,0 +1,48 @@
+import {StyleSheet, View} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+
+import {sizes} from '../assets/theme';
+
+const pressedColor = 'rgba(128, 96, 84, 0.18)';
+
+/** Anything that can be tapped: large enough for a thumb, and it shows the press. `style` shapes it; `contentStyle` lays out its children. */
+const Touchable = ({
+  role = 'button',
+  disabled = false,
+  onPress,
+  style,
+  contentStyle,
+  children,
+  ...props
+}) => {
+  // Browsers press only buttons with the space bar, though switches and choices are expected to follow.
+  const pressOnSpace = (event) => {
+    if (event.key === ' ' && role !== 'button' && !disabled) {
+      event.preventDefault();
+      onPress();
+    }
+  };
+
+  return (
+    <TouchableRipple
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      onKeyDown={pressOnSpace}
+      borderless
+      rippleColor={pressedColor}
+      underlayColor={pressedColor}
+      style={[styles.target, style]}
+      {...props}
+    >
+      <View style={[styles.content, contentStyle]}>{children}</View>
+    </TouchableRipple>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: {minHeight: sizes.target, minWidth: sizes.target},
+  content: {flexGrow: 1, justifyContent: 'center'},
+});
+
+export default Touchable;

@@ -1,0 +1,53 @@
+import {valibotResolver} from '@hookform/resolvers/valibot';
+import {useRef, useState} from 'react';
+import {useForm} from 'react-hook-form';
+
+import useReadOnly from './useReadOnly';
+
+/**
+ * A react-hook-form form that validates with a shared schema and sends its output to the server.
+ * A refusal lands on the field that it names, and any other failure in `failure`. Values are kept either way.
+ *
+ * @param {object} options
+ * @param {(values: object) => Promise<any>} options.save
+ * @param {(result: any) => void} [options.onSaved]
+ */
+const useServerForm = ({schema, defaultValues, save, onSaved}) => {
+  const form = useForm({resolver: valibotResolver(schema), defaultValues});
+  const readOnly = useReadOnly();
+  const [failure, setFailure] = useState(null);
+  // A ref, because a second tap or a navigation can come before the next render.
+  const sending = useRef(false);
+
+  const showFailure = (error) => {
+    if (error.field && error.field in form.getValues()) {
+      form.setError(error.field, {message: error.code}, {shouldFocus: true});
+    } else {
+      setFailure(error);
+    }
+  };
+
+  const send = async (values) => {
+    try {
+      const result = await save(values);
+      form.reset(form.getValues());
+      onSaved?.(result);
+    } catch (error) {
+      showFailure(error);
+    }
+  };
+
+  const submit = async () => {
+    if (sending.current || readOnly) {
+      return;
+    }
+    sending.current = true;
+    setFailure(null);
+    await form.handleSubmit(send)();
+    sending.current = false;
+  };
+
+  return {...form, submit, failure};
+};
+
+export default useServerForm;

@@ -1,0 +1,81 @@
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+
+import {useAccount, useSignOut} from '../../api/account';
+import {languageOptions} from '../../assets/i18n';
+import Card from '../../components/Card';
+import Loaded from '../../components/Loaded';
+import Page from '../../components/Page';
+import PickerRow from '../../components/PickerRow';
+import PracticeNotice from '../../components/PracticeNotice';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import {languageChosen} from '../../redux/language';
+
+const Account = ({navigation}) => {
+  const {t, i18n} = useTranslation();
+  const dispatch = useDispatch();
+  const account = useAccount();
+  const signOut = useSignOut();
+  const open = (screen) => () => navigation.navigate(screen);
+
+  const profile = ({email}) => (
+    <Card>
+      <Row
+        edits
+        icon="email-outline"
+        title={t('common.email')}
+        detail={email}
+        endIcon="chevron-right"
+        onPress={open('changeEmail')}
+      />
+      <Row
+        edits
+        icon="lock-outline"
+        title={t('account.password.title')}
+        endIcon="chevron-right"
+        onPress={open('changePassword')}
+      />
+    </Card>
+  );
+
+  return (
+    <Screen title={t('account.title')}>
+      <Page>
+        <Section title={t('account.profile')}>
+          <Loaded query={account}>{profile}</Loaded>
+        </Section>
+        <Section title={t('account.device')}>
+          <Card>
+            <PickerRow
+              icon="translate"
+              title={t('account.language')}
+              options={languageOptions}
+              value={i18n.language}
+              onPick={(language) => dispatch(languageChosen(language))}
+            />
+          </Card>
+        </Section>
+        <PracticeNotice />
+        <Card>
+          <Row
+            title={t('account.signOut')}
+            endIcon="logout"
+            disabled={signOut.isPending}
+            onPress={() => signOut.mutate()}
+          />
+          <Row
+            edits
+            danger
+            title={t('account.delete.title')}
+            endIcon="trash-can-outline"
+            onPress={open('deleteAccount')}
+          />
+        </Card>
+      </Page>
+    </Screen>
+  );
+};
+
+export default Account;

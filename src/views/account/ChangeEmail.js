@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+
+import {changeEmailSchema} from '../../../rules/schemas';
+import {useChangeAccount} from '../../api/account';
+import AppText from '../../components/AppText';
+import Screen from '../../components/Screen';
+import EmailField from '../../components/form/EmailField';
+import FormPage from '../../components/form/FormPage';
+import PasswordField from '../../components/form/PasswordField';
+import useServerForm from '../../hooks/useServerForm';
+import useToast from '../../hooks/useToast';
+
+const ChangeEmail = ({navigation}) => {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const form = useServerForm({
+    schema: changeEmailSchema,
+    defaultValues: {email: '', password: ''},
+    save: useChangeAccount().mutateAsync,
+    onSaved: () => {
+      navigation.goBack();
+      showToast(t('account.email.changed'));
+    },
+  });
+
+  return (
+    <Screen title={t('account.email.title')}>
+      <FormPage form={form}>
+        <AppText muted>{t('account.email.text')}</AppText>
+        <EmailField
+          autoFocus
+          label={t('account.email.new')}
+          autoComplete="email"
+          next="password"
+        />
+        <PasswordField />
+      </FormPage>
+    </Screen>
+  );
+};
+
+export default ChangeEmail;

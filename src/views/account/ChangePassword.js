@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+
+import {changePasswordSchema} from '../../../rules/schemas';
+import {useChangePassword} from '../../api/account';
+import AppText from '../../components/AppText';
+import Screen from '../../components/Screen';
+import FormPage from '../../components/form/FormPage';
+import PasswordField from '../../components/form/PasswordField';
+import useServerForm from '../../hooks/useServerForm';
+import useToast from '../../hooks/useToast';
+
+const ChangePassword = ({navigation}) => {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const form = useServerForm({
+    schema: changePasswordSchema,
+    defaultValues: {currentPassword: '', newPassword: ''},
+    save: useChangePassword().mutateAsync,
+    onSaved: () => {
+      navigation.goBack();
+      showToast(t('account.password.changed'));
+    },
+  });
+
+  return (
+    <Screen title={t('account.password.title')}>
+      <FormPage form={form}>
+        <AppText muted>{t('account.password.text')}</AppText>
+        <PasswordField
+          autoFocus
+          name="currentPassword"
+          label={t('account.password.current')}
+          next="newPassword"
+        />
+        <PasswordField
+          isNew
+          name="newPassword"
+          label={t('account.password.new')}
+        />
+      </FormPage>
+    </Screen>
+  );
+};
+
+export default ChangePassword;

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+
+import {deleteAccountSchema} from '../../../rules/schemas';
+import {useDeleteAccount} from '../../api/account';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import FormPage from '../../components/form/FormPage';
+import PasswordField from '../../components/form/PasswordField';
+import useServerForm from '../../hooks/useServerForm';
+import useToast from '../../hooks/useToast';
+
+const DeleteAccount = () => {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const form = useServerForm({
+    schema: deleteAccountSchema,
+    defaultValues: {password: ''},
+    save: useDeleteAccount().mutateAsync,
+    onSaved: () => showToast(t('account.delete.done')),
+  });
+
+  return (
+    <Screen title={t('account.delete.title')}>
+      <FormPage
+        form={form}
+        submitKind="danger"
+        submitLabel={t('account.delete.submit')}
+        warnOnLeave={false}
+      >
+        <Notice
+          tone="warning"
+          title={t('account.delete.warning')}
+          text={t('account.delete.text')}
+        />
+        <PasswordField />
+      </FormPage>
+    </Screen>
+  );
+};
+
+export default DeleteAccount;

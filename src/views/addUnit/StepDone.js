@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import Page from '../../components/Page';
+import StepIntro from './StepIntro';
+import {continueSetup} from './setupFlow';
+
+/** A step that the user has come back to after finishing it. */
+const StepDone = ({step, unit, text}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Page
+      footer={
+        <Button
+          label={t('common.continue')}
+          onPress={() => continueSetup(navigation, unit)}
+        />
+      }
+    >
+      <StepIntro step={step} unit={unit} />
+      <Notice tone="success" text={text} />
+    </Page>
+  );
+};
+
+export default StepDone;

@@ -1,0 +1,112 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {formatAsTyped, formatPhoneNumber} from '../../../rules/phoneNumbers';
+import {phoneFormSchema} from '../../../rules/schemas';
+import {useDeletePhone, usePhones, useSavePhone} from '../../api/phones';
+import Card from '../../components/Card';
+import ConfirmRow from '../../components/ConfirmRow';
+import LoadedItem from '../../components/LoadedItem';
+import Screen from '../../components/Screen';
+import FormPage from '../../components/form/FormPage';
+import SwitchField from '../../components/form/SwitchField';
+import TextField from '../../components/form/TextField';
+import useServerForm from '../../hooks/useServerForm';
+
+// Formatting an edit in the middle would throw the caret to the end, and would put back a deleted bracket.
+const formatAtEnd = (typed, before) =>
+  typed.startsWith(before) ||
+  before.startsWith(typed) ||
+  Math.abs(typed.length - before.length) > 1
+    ? formatAsTyped(typed)
+    : typed;
+
+const PhoneFields = ({unitId, phone, phones}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const savePhone = useSavePhone(unitId);
+  const deletePhone = useDeletePhone(unitId);
+  // After a time-out the list may hold this very phone, and only the server can tell that from a duplicate.
+  const unsure = savePhone.error && !savePhone.error.status;
+  const others = unsure ? [] : phones.filter(({id}) => id !== phone?.id);
+
+  const form = useServerForm({
+    schema: phoneFormSchema(others.map(({number}) => number)),
+    defaultValues: {
+      name: phone?.name ?? '',
+      number: phone ? formatPhoneNumber(phone.number) : '',
+      confirmAnswer: phone?.confirmAnswer ?? false,
+    },
+    save: (values) => savePhone.mutateAsync({id: phone?.id, ...values}),
+    onSaved: () => navigation.goBack(),
+  });
+
+  const leaveDeleted = () => {
+    form.reset();
+    navigation.goBack();
+  };
+
+  return (
+    <FormPage form={form}>
+      <TextField
+        name="name"
+        label={t('forwarding.form.name')}
+        placeholder={t('forwarding.form.nameExample')}
+        autoFocus={!phone}
+        autoCapitalize="words"
+        autoComplete="off"
+        next="number"
+      />
+      <TextField
+        name="number"
+        label={t('forwarding.form.number')}
+        hint={t('forwarding.form.numberHint')}
+        inputMode="tel"
+        autoComplete="tel"
+        format={formatAtEnd}
+      />
+      <SwitchField
+        name="confirmAnswer"
+        label={t('forwarding.form.confirmAnswer')}
+        hint={t('forwarding.form.confirmAnswerHint')}
+      />
+      {phone && (
+        <Card>
+          <ConfirmRow
+            title={t('forwarding.delete.action')}
+            endIcon="trash-can-outline"
+            dialog={{
+              title: t('forwarding.delete.title', {name: phone.name}),
+              text: t(
+                others.length > 0
+                  ? 'forwarding.delete.text'
+                  : 'forwarding.delete.lastText',
+              ),
+              confirmLabel: t('common.delete'),
+            }}
+            mutation={deletePhone}
+            variables={phone.id}
+            onDone={leaveDeleted}
+          />
+        </Card>
+      )}
+    </FormPage>
+  );
+};
+
+const PhoneForm = ({route}) => {
+  const {t} = useTranslation();
+  const {unitId, phoneId} = route.params;
+
+  return (
+    <Screen title={t(phoneId ? 'forwarding.edit' : 'forwarding.add')}>
+      <LoadedItem query={usePhones(unitId)} id={phoneId}>
+        {(phone, phones) => (
+          <PhoneFields unitId={unitId} phone={phone} phones={phones} />
+        )}
+      </LoadedItem>
+    </Screen>
+  );
+};
+
+export default PhoneForm;

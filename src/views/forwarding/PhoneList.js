@@ -1,0 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {useReorderPhones} from '../../api/phones';
+import {space} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ErrorNotice from '../../components/ErrorNotice';
+import useToast from '../../hooks/useToast';
+import MoveButtons from './MoveButtons';
+import PhoneRow from './PhoneRow';
+import RingButton from './RingButton';
+
+const PhoneList = ({unit, phones}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const reorder = useReorderPhones(unit.id);
+  const [reordering, setReordering] = useState(false);
+  const canReorder = phones.length > 1;
+
+  const move = (phone, index) => {
+    const order = phones.filter((other) => other !== phone);
+    order.splice(index, 0, phone);
+    reorder.mutate(order);
+    showToast(
+      t('forwarding.moved', {
+        name: phone.name,
+        position: index + 1,
+        total: phones.length,
+      }),
+    );
+  };
+
+  return (
+    <>
+      <Card>
+        {phones.map((phone, index) => (
+          <PhoneRow
+            key={phone.id}
+            phone={phone}
+            onPress={() =>
+              navigation.navigate('phoneForm', {
+                unitId: unit.id,
+                phoneId: phone.id,
+              })
+            }
+            controls={
+              reordering && canReorder ? (
+                <MoveButtons
+                  name={phone.name}
+                  index={index}
+                  lastIndex={phones.length - 1}
+                  onMove={(newIndex) => move(phone, newIndex)}
+                />
+              ) : (
+                <RingButton unitId={unit.id} phone={phone} />
+              )
+            }
+          />
+        ))}
+      </Card>
+      <ErrorNotice error={reorder.error} />
+      <View style={styles.foot}>
+        <AppText variant="detail" muted style={styles.note}>
+          {t('forwarding.howItRings', {tone: unit.doorTone})}
+        </AppText>
+        {canReorder && (
+          <Button
+            kind="plain"
+            small
+            edits={!reordering}
+            icon={reordering ? 'check' : 'swap-vertical'}
+            label={t(reordering ? 'common.done' : 'forwarding.reorder')}
+            onPress={() => setReordering(!reordering)}
+          />
+        )}
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.s,
+  },
+  note: {flexGrow: 1, flexBasis: 170},
+});
+
+export default PhoneList;

@@ -1,0 +1,99 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useReleaseNumber} from '../../api/numbers';
+import {useCancelPlan, useRefundPlan} from '../../api/plans';
+import Card from '../../components/Card';
+import ConfirmRow from '../../components/ConfirmRow';
+import Row from '../../components/Row';
+import useDates from '../../hooks/useDates';
+import useToast from '../../hooks/useToast';
+import DeleteUnitDialog from './DeleteUnitDialog';
+import TypedConfirmDialog from './TypedConfirmDialog';
+
+/** The red rows: refund, cancel, release the number, delete the unit. */
+const EndingSection = ({unit}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const dates = useDates(unit.timeZone);
+  const refund = useRefundPlan(unit.id);
+  const cancel = useCancelPlan(unit.id);
+  const release = useReleaseNumber(unit.id);
+  const [asking, setAsking] = useState(null);
+  const close = () => setAsking(null);
+
+  const wordsOf = (action) => ({
+    title: t(`settings.${action}.title`),
+    text: t(`settings.${action}.text`),
+    confirmLabel: t(`settings.${action}.confirm`),
+  });
+
+  const releaseNumber = async (confirmation) => {
+    await release.mutateAsync(confirmation);
+    close();
+    showToast(t('settings.release.done'));
+  };
+
+  return (
+    <>
+      <Card>
+        {unit.refundEligible && (
+          <ConfirmRow
+            title={t('settings.refund.action')}
+            detail={t('settings.refund.until', {
+              date: dates.date(unit.refundUntil),
+            })}
+            endIcon="cash-refund"
+            dialog={{...wordsOf('refund'), cancelLabel: t('settings.keepPlan')}}
+            mutation={refund}
+            onDone={() => showToast(t('settings.refund.done'))}
+          />
+        )}
+        {['active', 'past_due'].includes(unit.planStatus) && (
+          <ConfirmRow
+            title={t('settings.cancel.action')}
+            endIcon="close-circle-outline"
+            dialog={{...wordsOf('cancel'), cancelLabel: t('settings.keepPlan')}}
+            mutation={cancel}
+            onDone={() => showToast(t('settings.cancel.done'))}
+          />
+        )}
+        {unit.phoneNumber && (
+          <Row
+            edits
+            danger
+            title={t('settings.release.action')}
+            endIcon="phone-remove-outline"
+            onPress={() => setAsking('release')}
+          />
+        )}
+        <Row
+          edits
+          danger
+          title={t('settings.delete.action')}
+          endIcon="trash-can-outline"
+          onPress={() => setAsking('delete')}
+        />
+      </Card>
+      {asking === 'release' && unit.phoneNumber && (
+        <TypedConfirmDialog
+          {...wordsOf('release')}
+          phoneNumber={unit.phoneNumber}
+          onConfirm={releaseNumber}
+          onClose={close}
+        />
+      )}
+      {asking === 'delete' && (
+        <DeleteUnitDialog
+          unit={unit}
+          onClose={close}
+          onDeleted={() => navigation.popTo('units')}
+        />
+      )}
+    </>
+  );
+};
+
+export default EndingSection;

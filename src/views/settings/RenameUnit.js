@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {unitChangesSchema} from '../../../rules/schemas';
+import {useChangeUnit} from '../../api/units';
+import UnitScreen from '../../components/UnitScreen';
+import FormPage from '../../components/form/FormPage';
+import useServerForm from '../../hooks/useServerForm';
+import LabelField from '../addUnit/LabelField';
+
+const LabelForm = ({unit}) => {
+  const navigation = useNavigation();
+  const form = useServerForm({
+    schema: unitChangesSchema,
+    defaultValues: {label: unit.label},
+    save: useChangeUnit(unit.id).mutateAsync,
+    onSaved: () => navigation.goBack(),
+  });
+
+  return (
+    <FormPage form={form}>
+      <LabelField autoFocus />
+    </FormPage>
+  );
+};
+
+const RenameUnit = ({route}) => {
+  const {t} = useTranslation();
+  return (
+    <UnitScreen title={t('settings.rename')} unitId={route.params.unitId}>
+      {(unit) => <LabelForm unit={unit} />}
+    </UnitScreen>
+  );
+};
+
+export default RenameUnit;

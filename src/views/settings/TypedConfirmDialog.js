@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+
+import {formatPhoneNumber} from '../../../rules/phoneNumbers';
+import {releaseSchema} from '../../../rules/schemas';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Dialog from '../../components/Dialog';
+import ErrorNotice from '../../components/ErrorNotice';
+import FormScope from '../../components/form/FormScope';
+import TextField from '../../components/form/TextField';
+import useServerForm from '../../hooks/useServerForm';
+
+/** Has the user type the number that is about to be lost for good. `onConfirm` gets `{confirm}` and returns a promise. */
+const TypedConfirmDialog = ({
+  phoneNumber,
+  title,
+  text,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const form = useServerForm({
+    schema: releaseSchema(phoneNumber),
+    defaultValues: {confirm: ''},
+    save: onConfirm,
+  });
+
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <AppText muted>{text}</AppText>
+      <FormScope form={form}>
+        <TextField
+          name="confirm"
+          label={t('settings.typeNumber', {
+            number: formatPhoneNumber(phoneNumber),
+          })}
+          inputMode="tel"
+          autoComplete="off"
+        />
+      </FormScope>
+      <ErrorNotice error={form.failure} />
+      <Button
+        edits
+        kind="danger"
+        label={confirmLabel}
+        busy={form.formState.isSubmitting}
+        onPress={form.submit}
+      />
+    </Dialog>
+  );
+};
+
+export default TypedConfirmDialog;

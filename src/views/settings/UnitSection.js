@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useChangeUnit} from '../../api/units';
+import Card from '../../components/Card';
+import MutationError from '../../components/MutationError';
+import PickerRow from '../../components/PickerRow';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import {timeZoneOptions} from '../addUnit/placeOptions';
+import DoorToneDialog from './DoorToneDialog';
+
+const UnitSection = ({unit}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const change = useChangeUnit(unit.id);
+  const [pickingTone, setPickingTone] = useState(false);
+
+  return (
+    <Section title={t('settings.unit')}>
+      <Card>
+        <Row
+          edits
+          title={t('addUnit.place.label')}
+          detail={unit.label}
+          endIcon="chevron-right"
+          onPress={() => navigation.navigate('renameUnit', {unitId: unit.id})}
+        />
+        <Row
+          edits
+          title={t('settings.doorTone.title')}
+          detail={t('settings.doorTone.value', {tone: unit.doorTone})}
+          endIcon="chevron-right"
+          onPress={() => setPickingTone(true)}
+        />
+        <PickerRow
+          edits
+          title={t('settings.timeZone')}
+          options={timeZoneOptions(t)}
+          value={unit.timeZone}
+          onPick={(timeZone) => change.mutate({timeZone})}
+        />
+      </Card>
+      <MutationError mutation={change} />
+      {pickingTone && (
+        <DoorToneDialog
+          value={unit.doorTone}
+          onPick={(doorTone) => change.mutate({doorTone})}
+          onClose={() => setPickingTone(false)}
+        />
+      )}
+    </Section>
+  );
+};
+
+export default UnitSection;

@@ -1,0 +1,53 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {useLog} from '../../api/log';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import EntryRow from '../../components/EntryRow';
+import Loaded from '../../components/Loaded';
+import Section from '../../components/Section';
+import useDates from '../../hooks/useDates';
+
+const mostShown = 3;
+
+const TodaysEntries = ({unit}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {isToday} = useDates(unit.timeZone);
+  const log = useLog(unit.id);
+
+  const list = (entries) => {
+    const todays = entries.filter(({at}) => isToday(at));
+    return todays.length === 0 ? (
+      <Card padded>
+        <AppText variant="detail" muted>
+          {t('unitHome.noEntriesToday')}
+        </AppText>
+      </Card>
+    ) : (
+      <Card>
+        {todays.slice(0, mostShown).map((entry) => (
+          <EntryRow key={entry.id} entry={entry} timeZone={unit.timeZone} />
+        ))}
+        {todays.length > mostShown && (
+          <Button
+            kind="plain"
+            small
+            label={t('unitHome.seeLog')}
+            onPress={() => navigation.navigate('log')}
+          />
+        )}
+      </Card>
+    );
+  };
+
+  return (
+    <Section title={t('common.today')}>
+      <Loaded query={log}>{list}</Loaded>
+    </Section>
+  );
+};
+
+export default TodaysEntries;

@@ -1,0 +1,64 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+
+import {useUnit} from '../../api/units';
+import Screen from '../../components/Screen';
+import UnitScreen from '../../components/UnitScreen';
+import useLayout from '../../hooks/useLayout';
+import TabBar from './TabBar';
+import TabScene from './TabScene';
+import {tabs} from './tabs';
+
+const Tab = createBottomTabNavigator();
+
+const UnitHome = ({navigation, route: {params}}) => {
+  const {t} = useTranslation();
+  const {isWide} = useLayout();
+  const unit = useUnit(params.unitId).data;
+
+  if (!unit) {
+    return <UnitScreen title={t('units.title')} unitId={params.unitId} />;
+  }
+
+  // The tabs share one header, which shows the action of the open one.
+  const frame = ({state, descriptors, children}) => (
+    <Screen
+      title={unit.label}
+      onBack={navigation.popToTop}
+      action={descriptors[state.routes[state.index].key].options.action}
+    >
+      {children}
+    </Screen>
+  );
+
+  return (
+    <Tab.Navigator
+      key={unit.id}
+      layout={frame}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isWide ? 'top' : 'bottom',
+      }}
+    >
+      {tabs.map(({name, icon, View}) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            icon,
+            title: `${t(`unitHome.tabs.${name}`)} · ${unit.label}`,
+          }}
+        >
+          {(props) => (
+            <TabScene>
+              <View unit={unit} navigation={props.navigation} />
+            </TabScene>
+          )}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+};
+
+export default UnitHome;

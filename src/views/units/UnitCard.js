@@ -1,0 +1,113 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {formatPhoneNumber} from '../../../rules/phoneNumbers';
+import {nextSetupStep} from '../../../rules/setup';
+import {space} from '../../assets/theme';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import EntryRow from '../../components/EntryRow';
+import Glyph from '../../components/Glyph';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import Touchable from '../../components/Touchable';
+import useColors from '../../hooks/useColors';
+import useReadOnly from '../../hooks/useReadOnly';
+import {continueSetup} from '../addUnit/setupFlow';
+import DeleteUnitDialog from '../settings/DeleteUnitDialog';
+import UnitStatus from './UnitStatus';
+
+const stepIcons = {
+  plan: 'credit-card-outline',
+  number: 'dialpad',
+  email: 'email-outline',
+};
+
+const UnitCard = ({unit}) => {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const readOnly = useReadOnly();
+  const [discarding, setDiscarding] = useState(false);
+  const step = nextSetupStep(unit);
+
+  const resume = () => continueSetup(navigation, unit);
+  const openHome = () => navigation.navigate('unit', {unitId: unit.id});
+
+  const discardButton = !unit.phoneNumber && (
+    <IconButton
+      icon="trash-can-outline"
+      label={t('units.discard', {label: unit.label})}
+      disabled={readOnly}
+      onPress={() => setDiscarding(true)}
+    />
+  );
+
+  return (
+    <>
+      <Card>
+        <Touchable onPress={unit.planStatus === 'pending' ? resume : openHome}>
+          <View style={styles.summary}>
+            <View style={styles.words}>
+              <AppText variant="title">{unit.label}</AppText>
+              <AppText muted style={styles.number}>
+                {unit.phoneNumber
+                  ? formatPhoneNumber(unit.phoneNumber)
+                  : t('units.noNumber')}
+              </AppText>
+              <UnitStatus unit={unit} />
+            </View>
+            <Glyph name="chevron-right" color={colors.muted} />
+          </View>
+          {unit.lastEntry && (
+            <View style={[styles.lastEntry, {borderColor: colors.line}]}>
+              <EntryRow entry={unit.lastEntry} timeZone={unit.timeZone} />
+            </View>
+          )}
+          {!unit.lastEntry && !step && (
+            <AppText
+              variant="detail"
+              muted
+              style={[
+                styles.lastEntry,
+                styles.noEntry,
+                {borderColor: colors.line},
+              ]}
+            >
+              {t('units.noEntries')}
+            </AppText>
+          )}
+        </Touchable>
+        {step && (
+          <Row
+            icon={stepIcons[step]}
+            title={t('units.finishSetup')}
+            detail={t(`units.stepsLeft.${step}`)}
+            controls={discardButton}
+            onPress={resume}
+          />
+        )}
+      </Card>
+      {discarding && (
+        <DeleteUnitDialog unit={unit} onClose={() => setDiscarding(false)} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    padding: space.l,
+  },
+  words: {flex: 1},
+  number: {marginTop: 2, marginBottom: space.m},
+  lastEntry: {borderTopWidth: StyleSheet.hairlineWidth},
+  noEntry: {paddingHorizontal: space.l, paddingVertical: space.m},
+});
+
+export default UnitCard;

@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+
+import {useUnits} from '../../api/units';
+import EmptyState from '../../components/EmptyState';
+import Loaded from '../../components/Loaded';
+import Page from '../../components/Page';
+import PageList from '../../components/PageList';
+import PracticeNotice from '../../components/PracticeNotice';
+import RefreshError from '../../components/RefreshError';
+import Screen from '../../components/Screen';
+import useReadOnly from '../../hooks/useReadOnly';
+import UnitCard from './UnitCard';
+
+const Units = ({navigation}) => {
+  const {t} = useTranslation();
+  const readOnly = useReadOnly();
+  const units = useUnits();
+  const addUnit = () => navigation.navigate('placeStep');
+
+  const empty = () => (
+    <EmptyState
+      icon="home-plus-outline"
+      title={t('units.empty.title')}
+      text={t('units.empty.text')}
+      action={{edits: true, label: t('units.empty.action'), onPress: addUnit}}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('units.title')}
+      leading={{
+        icon: 'account-circle-outline',
+        label: t('account.title'),
+        onPress: () => navigation.navigate('account'),
+      }}
+      action={{
+        icon: 'plus',
+        label: t('units.add'),
+        disabled: readOnly,
+        onPress: addUnit,
+      }}
+    >
+      {units.data?.length > 0 ? (
+        <PageList
+          data={units.data}
+          renderItem={({item}) => <UnitCard unit={item} />}
+          ListHeaderComponent={units.error && <RefreshError query={units} />}
+          ListFooterComponent={<PracticeNotice />}
+        />
+      ) : (
+        <Page>
+          <Loaded query={units}>{empty}</Loaded>
+          <PracticeNotice />
+        </Page>
+      )}
+    </Screen>
+  );
+};
+
+export default Units;
