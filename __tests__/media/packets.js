@@ -1,4 +1,5 @@
 // A bare RTP endpoint, for tests that choose or inspect every packet.
+import assert from 'node:assert/strict';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {FRAME_MS, FRAME_SAMPLES, encode} from '../../server/media/g711.js';
 import {writeEvent} from '../../server/media/keyEvents.js';
@@ -79,4 +80,14 @@ const sendStrayKey = async ({from, sdp, key, pitch = 650}) => {
   probe.close();
 };
 
-export {openProbe, sdpWith, sendStrayKey};
+/** One SSRC, no sequence number skipped, and time never running backwards. */
+const assertUnbroken = (packets) =>
+  packets.slice(1).forEach((packet, place) => {
+    const before = packets[place];
+    const elapsed = (packet.timestamp - before.timestamp) | 0;
+    assert.equal(packet.ssrc, before.ssrc);
+    assert.equal(packet.sequence, (before.sequence + 1) % 2 ** 16);
+    assert.ok(elapsed >= 0 && elapsed < 60 * 8000, `a jump of ${elapsed}`);
+  });
+
+export {assertUnbroken, openProbe, sdpWith, sendStrayKey};

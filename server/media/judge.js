@@ -5,6 +5,8 @@ import {levelOf} from './tones.js';
 const SPEECH_LEVEL = 300;
 // Less sound than this is the click of picking up, not a word.
 const SHORTEST_WORD_MS = 80;
+// Of the talk that makes a machine, a hello takes no more than this.
+const HELLO_SHARE = 2 / 3;
 
 /**
  * Tells a person from a voicemail by an answer's first sound. A person says a
@@ -40,7 +42,7 @@ class Judge {
       }
     } else if (this.#soundMs > 0) {
       this.#pauseMs += ms;
-      if (this.#pauseMs >= this.#timings.helloPauseMs) this.#endTalk();
+      if (this.#pauseMs >= this.#pauseNeeded()) this.#endTalk();
     }
   }
 
@@ -52,6 +54,14 @@ class Judge {
     if (this.#soundMs === 0 && now - this.#startedAt >= quietMs) {
       this.verdict ??= 'person';
     }
+  }
+
+  // Talk too long for a hello may be a greeting's first sentence, and the
+  // breath after that can be as long as a person's pause.
+  #pauseNeeded() {
+    const {helloPauseMs, machineTalkMs} = this.#timings;
+    const isHello = this.#talkMs <= HELLO_SHARE * machineTalkMs;
+    return isHello ? helloPauseMs : 2 * helloPauseMs;
   }
 
   #endTalk() {

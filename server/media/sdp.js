@@ -83,6 +83,4 @@ const readSdp = (text) => {
   return null;
 };
 
-const canAnswer = (text) => readSdp(text) !== null;
-
-export {canAnswer, readSdp};
+export {readSdp};

@@ -106,7 +106,8 @@ class Stream {
     this.#heardAt = now;
     if (isG711(packet.payloadType)) {
       this.#listen(packet, now);
-      this.#bridged?.#sender.relay(packet, now);
+      // The rest of a tone that was reported as a key must not pass as audio too.
+      if (!this.#tones.isPressing) this.#bridged?.#sender.relay(packet, now);
       return;
     }
     this.#bridged?.#sender.skip(packet);
@@ -117,7 +118,9 @@ class Stream {
 
   #listen(packet, now) {
     // Bridged audio carries its own tones: reporting them would double a press.
-    const wantsTones = !this.#bridged && this.#terms.eventType === null;
+    const wantsTones =
+      this.#tones.isPressing ||
+      (!this.#bridged && this.#terms.eventType === null);
     if (!this.#judge && !wantsTones) return;
 
     const samples = decode(payloadOf(packet), packet.payloadType);

@@ -33,6 +33,10 @@ class ToneReceiver {
     this.#listener = listener;
   }
 
+  get isPressing() {
+    return this.#press !== null;
+  }
+
   hear(samples) {
     for (const sample of samples) {
       this.#block[this.#filled++] = sample;

@@ -1,0 +1,127 @@
+import assert from 'node:assert/strict';
+import {describe, test} from 'node:test';
+import {until} from '../support/server.js';
+import {assertUnbroken} from './packets.js';
+import {hearsAWhile, startRig} from './rig.js';
+
+/** A bridged call whose phone's keys are passed on, as the call engine does. */
+const startCall = async (t, {callbox: box, phone: mobile} = {}) => {
+  const rig = await startRig(t);
+  const [callbox, phone] = [
+    await rig.addHandset(box),
+    await rig.addHandset(mobile),
+  ];
+  phone.leg.on('key', (key) => callbox.leg.sendKey(key, 300));
+  await rig.bridge(callbox, phone);
+  const arrived = async (count) => {
+    await until(() => callbox.handset.heard.keys.length >= count);
+    await hearsAWhile(callbox);
+    return callbox.handset.heard.keys;
+  };
+  return {phone, arrived};
+};
+
+describe('keys', {concurrency: true}, () => {
+  test('D6: a marker, one timestamp, a growing duration and three ends', async (t) => {
+    const rig = await startRig(t);
+    const {leg, probe} = await rig.addProbe();
+    const events = () =>
+      probe.received.filter((one) => one.payloadType === 101);
+    leg.sendKey('9', 80);
+    await until(
+      () => events().length > 0 && probe.received.at(-1).payloadType === 0,
+    );
+    assert.deepEqual(
+      events().map(({marker, payload}) => [marker, payload.toString('hex')]),
+      [
+        [true, '090a00a0'],
+        [false, '090a0140'],
+        [false, '090a01e0'],
+        [false, '098a0280'],
+        [false, '098a0280'],
+        [false, '098a0280'],
+      ],
+    );
+    assert.equal(new Set(events().map((one) => one.timestamp)).size, 1);
+    assertUnbroken(probe.received);
+  });
+
+  test("D4: a 9 arrives once, on the callbox's 8 kHz type", async (t) => {
+    const callbox = {eventType: 120, wideEventType: 102};
+    const {phone, arrived} = await startCall(t, {callbox});
+    phone.handset.pressKey('9');
+    const keys = await arrived(1);
+    assert.deepEqual(
+      keys.map(({key, payloadType}) => [key, payloadType]),
+      [['9', 120]],
+    );
+  });
+
+  for (const [via, eventType] of [
+    ['event', 101],
+    ['audio', null],
+  ]) {
+    test(`D3, D5: quick presses each arrive once, in order and long enough, as ${via}`, async (t) => {
+      const {phone, arrived} = await startCall(t, {callbox: {eventType}});
+      for (const key of '99#*') phone.handset.pressKey(key, {ms: 60});
+      const keys = await arrived(4);
+      assert.equal(keys.map(({key}) => key).join(''), '99#*');
+      assert.ok(keys.every((press) => press.ms >= 200 && press.via === via));
+    });
+  }
+
+  test('D6: a press whose end is lost still ends', async (t) => {
+    const {phone, arrived} = await startCall(t);
+    phone.handset.pressKey('9', {loseEnd: true});
+    assert.deepEqual(
+      (await arrived(1)).map(({ms}) => ms),
+      [300],
+    );
+  });
+
+  test('a key that is held stays down', async (t) => {
+    const {phone, arrived} = await startCall(t);
+    phone.handset.pressKey('9', {ms: 1000});
+    const keys = await arrived(1);
+    assert.equal(keys.length, 1);
+    assert.ok(keys[0].ms >= 1000);
+  });
+
+  test('a phone with no telephone-event can press a key before it is bridged', async (t) => {
+    const rig = await startRig(t);
+    const {handset, events} = await rig.addHandset({eventType: null});
+    await rig.settle();
+    handset.pressKey('5', {ms: 60});
+    await until(() => events.key.length > 0);
+    assert.deepEqual(events.key, ['5']);
+  });
+
+  test('V4: the rest of that tone does not reach the callbox once it is bridged', async (t) => {
+    const rig = await startRig(t);
+    const callbox = await rig.addHandset();
+    const phone = await rig.addHandset({eventType: null, pitch: 400});
+    phone.leg.on('key', () => callbox.leg.bridge(phone.leg));
+    await rig.settle();
+    phone.handset.pressKey('9', {ms: 600});
+    phone.handset.say('talk');
+    await until(() => callbox.handset.heard.voices.has(400));
+    assert.deepEqual(callbox.handset.heard.keys, []);
+  });
+
+  test("once bridged, that phone's tones pass through and are not doubled", async (t) => {
+    const {phone, arrived} = await startCall(t, {phone: {eventType: null}});
+    phone.handset.pressKey('9', {ms: 200});
+    assert.deepEqual(
+      (await arrived(1)).map(({via}) => via),
+      ['audio'],
+    );
+  });
+
+  test('what is not a key is never sent', async (t) => {
+    const rig = await startRig(t);
+    const {leg, handset} = await rig.addHandset();
+    for (const key of ['', '89', 'x', 8, undefined, '1']) leg.sendKey(key, 60);
+    await until(() => handset.heard.keys.length > 0);
+    assert.equal(handset.heard.keys[0].key, '1');
+  });
+});

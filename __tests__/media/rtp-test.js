@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {EventReceiver, writeEvent} from '../../server/media/keyEvents.js';
+import {payloadOf, readRtp, writeRtp} from '../../server/media/rtp.js';
+import {Sender} from '../../server/media/sender.js';
+import {silence} from '../../server/media/tones.js';
+import {mutationsOf} from './mutations.js';
+import {assertUnbroken} from './packets.js';
+
+const hex = (text) => Buffer.from(text.replaceAll(' ', ''), 'hex');
+// One contributing source, a one-word extension, and two bytes of padding.
+const ORNATE = hex(
+  'b188fffe 00000140 deadbeef 00000001 bede0001 00000000 aabbcc 0002',
+);
+
+test('a packet is read past its sources, extension and padding', () => {
+  const {bytes, ...header} = readRtp(ORNATE);
+  assert.deepEqual(header, {
+    marker: true,
+    payloadType: 8,
+    sequence: 0xfffe,
+    timestamp: 320,
+    ssrc: 0xdeadbeef,
+  });
+  assert.deepEqual(payloadOf({bytes}), hex('aabbcc'));
+});
+
+for (const [fault, datagram] of Object.entries({
+  'an empty datagram': hex(''),
+  'a bare header': hex('80000001 00000000 00000000'),
+  'version 1': hex('40000001 00000000 00000000 ff'),
+  'more sources than bytes': hex('8f000001 00000000 00000000 ff'),
+  'a cut extension': hex('90000001 00000000 00000000 ff'),
+  'more padding than bytes': hex('a0000001 00000000 00000000 ff'),
+  'an oversized datagram': Buffer.alloc(1501, 0x80),
+})) {
+  test(`G3: ${fault} is not RTP`, () => assert.equal(readRtp(datagram), null));
+}
+
+test('G3: 10,000 mutated packets are each dropped or read within their bounds', () => {
+  fc.assert(
+    fc.property(mutationsOf(ORNATE), (datagram) => {
+      const packet = readRtp(datagram);
+      return packet === null || datagram.includes(payloadOf(packet));
+    }),
+    {seed: 3550, numRuns: 10_000},
+  );
+});
+
+const eventPackets = (key, timestamp) =>
+  [1, 2, 3, 3, 3].map((frames) =>
+    readRtp(
+      writeRtp(
+        {marker: frames === 1, payloadType: 101, timestamp},
+        writeEvent({key, samples: frames * 160, ended: frames === 3}),
+      ),
+    ),
+  );
+
+const pressesIn = (packets, msApart = 20) => {
+  const presses = {started: '', ended: ''};
+  const receiver = new EventReceiver({
+    onStart: ({key}) => (presses.started += key),
+    onEnd: ({key}) => (presses.ended += key),
+  });
+  packets.forEach((packet, place) => receiver.hear(packet, place * msApart));
+  receiver.tick(Infinity);
+  assert.equal(presses.ended, presses.started);
+  return presses.started;
+};
+
+test('D5, D6: a press counts once and ends, whichever packets are lost, repeated or swapped', () => {
+  const survivors = fc.array(fc.nat(4), {minLength: 1, maxLength: 8});
+  const keys = fc.shuffledSubarray([...'0123456789*#'], {maxLength: 5});
+  fc.assert(
+    fc.property(keys, fc.infiniteStream(survivors), (pressed, arrivals) => {
+      const packets = pressed.flatMap((key, place) => {
+        const sent = eventPackets(key, place * 1600);
+        return arrivals.next().value.map((index) => sent[index]);
+      });
+      assert.equal(pressesIn(packets), pressed.join(''));
+    }),
+    {seed: 4733, numRuns: 1000},
+  );
+});
+
+test('the same key twice is two presses, even when the first end comes late', () => {
+  const [first, second] = [eventPackets('9', 0), eventPackets('9', 1600)];
+  const packets = [...first.slice(0, 2), ...second, ...first.slice(2)];
+  assert.equal(pressesIn(packets), '99');
+});
+
+test('a long press that comes in segments is one press', () => {
+  const start = eventPackets('9', 0).slice(0, 2);
+  assert.equal(
+    pressesIn([...start, ...eventPackets('9', 65535).slice(1)]),
+    '9',
+  );
+});
+
+test('a hook flash is not a key', () => {
+  const flash = readRtp(hex('80e50001 00000000 00000000 108a00a0'));
+  assert.equal(pressesIn([flash]), '');
+});
+
+test('any mix of sources, silence and keys leaves one unbroken stream', () => {
+  const source = fc.record({
+    ssrc: fc.nat(),
+    sequence: fc.oneof(fc.nat(0xffff), fc.constant(0xfffe)),
+    timestamp: fc.oneof(fc.nat(), fc.constant(2 ** 32 - 200)),
+  });
+  const step = fc.oneof(source, fc.constantFrom('silence', 'key'));
+  fc.assert(
+    fc.property(fc.array(step, {minLength: 1}), (steps) => {
+      const sent = [];
+      const sender = new Sender((bytes) => sent.push(readRtp(bytes)));
+      sender.terms = {codec: 0, eventType: 101};
+      let now = 0;
+      for (const one of steps) {
+        sender.play(one.ssrc === undefined ? silence : null);
+        if (one === 'key') sender.pressKey('9', 60);
+        for (let frame = 0; frame < 10; frame++, now += 20) {
+          sender.tick(now);
+          if (one.ssrc === undefined) continue;
+          const header = {
+            ...one,
+            payloadType: 8,
+            sequence: one.sequence + frame,
+            timestamp: one.timestamp + frame * 160,
+          };
+          sender.relay(readRtp(writeRtp(header, Buffer.alloc(160))), now);
+        }
+      }
+      assert.equal(sent.length, steps.length * 10);
+      assertUnbroken(sent);
+    }),
+    {seed: 711, numRuns: 300},
+  );
+});
