@@ -30,7 +30,7 @@ export default defineConfig(({mode}) => ({
     jsxInJs,
     fonts({sources: [here('../App.js'), here('../src')]}),
     offlineCopy({worker: here('serviceWorker.js')}),
-    compression({algorithms: ['brotliCompress', 'gzip']}),
+    compression({algorithms: ['brotliCompress', 'gzip'], logLevel: 'silent'}),
   ],
   define: {global: 'globalThis', __DEV__: mode === 'development'},
   resolve: {
@@ -53,7 +53,13 @@ export default defineConfig(({mode}) => ({
   build: {
     // The app is one chunk on purpose: every screen must open offline.
     chunkSizeWarningLimit: 2000,
-    rolldownOptions: {moduleTypes},
+    rolldownOptions: {
+      moduleTypes,
+      checks: {bundlerTimings: false},
+      // Libraries carry "use client" and probe for newer exports; neither is ours to fix.
+      onLog: (level, log, print) =>
+        log.id?.includes('node_modules') || print(level, log),
+    },
   },
   server: {proxy: {'^/(?!app(/|$))': {target: server, ws: true}}},
 }));

@@ -17,6 +17,12 @@ const persister = createAsyncStoragePersister({
   throttleTime: 250,
 });
 
+/** Of a paged list, only the newest page is kept for the next start. */
+const firstPageOnly = (data) =>
+  data?.pages
+    ? {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)}
+    : data;
+
 const persistOptions = {
   queryClient,
   persister,
@@ -26,6 +32,7 @@ const persistOptions = {
     shouldDehydrateQuery: ({state, meta}) =>
       state.data !== undefined && !meta?.fleeting,
     shouldDehydrateMutation: () => false,
+    serializeData: firstPageOnly,
   },
 };
 

@@ -1,5 +1,5 @@
 import {queryClient, refresh, updateCached} from './cache';
-import {logKey} from './log';
+import {storeEntry} from './log';
 import {listKey} from './unitLists';
 import {unitsKey} from './units';
 
@@ -19,7 +19,7 @@ const handlers = {
       .forEach(({queryKey}) => refresh(queryKey)),
 
   entry: ({entry}) => {
-    refresh(logKey(entry.unitId));
+    storeEntry(entry);
     updateCached(unitsKey, (units) =>
       units.map((unit) => withEntry(unit, entry)),
     );

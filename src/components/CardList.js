@@ -1,9 +1,11 @@
-import {memo, useCallback} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {radius, raised, space} from '../assets/theme';
 import useColors from '../hooks/useColors';
+import Loaded from './Loaded';
 import PageList from './PageList';
+import RefreshError from './RefreshError';
 
 const Slice = memo(function Slice({item, isFirst, isLast, renderRow}) {
   const colors = useColors();
@@ -21,35 +23,43 @@ const Slice = memo(function Slice({item, isFirst, isLast, renderRow}) {
   );
 });
 
-/** A page with one Card of any length: only the rows near the screen are drawn, and only again when their item or `renderRow` changes. */
-const CardList = ({items, renderRow, header, empty, footer, ...props}) => {
-  const lastIndex = items.length - 1;
-  const renderItem = useCallback(
-    ({item, index}) => (
+/**
+ * A page that shows a query's list as one Card of any length. Only rows near the screen are drawn,
+ * and a row is drawn again only when its item or `renderRow` changes. Other props go to the FlatList.
+ */
+const CardList = ({
+  query,
+  items = query.data,
+  renderRow,
+  header,
+  empty,
+  ...props
+}) => (
+  <PageList
+    data={items}
+    renderItem={({item, index}) => (
       <Slice
         item={item}
         isFirst={index === 0}
-        isLast={index === lastIndex}
+        isLast={index === items.length - 1}
         renderRow={renderRow}
       />
-    ),
-    [lastIndex, renderRow],
-  );
-
-  return (
-    <PageList
-      data={items}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={empty}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
-      contentContainerStyle={styles.content}
-      {...props}
-    />
-  );
-};
+    )}
+    ListHeaderComponent={
+      <>
+        {header}
+        {items?.length > 0 && query.isRefetchError && (
+          <RefreshError query={query} />
+        )}
+      </>
+    }
+    ListHeaderComponentStyle={styles.header}
+    ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+    ListFooterComponentStyle={styles.footer}
+    contentContainerStyle={styles.content}
+    {...props}
+  />
+);
 
 const styles = StyleSheet.create({
   content: {gap: 0},

@@ -1,10 +1,12 @@
 import useLanguageSync from '../hooks/useLanguageSync';
 import useLiveUpdates from '../hooks/useLiveUpdates';
+import useNotifications from './notifications/useNotifications';
 
 /** What runs in the background for as long as one token lasts. It draws nothing. */
 const SignedInWork = ({token}) => {
   useLiveUpdates(token);
   useLanguageSync();
+  useNotifications();
   return null;
 };
 

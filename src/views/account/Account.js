@@ -12,6 +12,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import {languageChosen} from '../../redux/language';
+import PermissionRow from '../notifications/PermissionRow';
 
 const Account = ({navigation}) => {
   const {t, i18n} = useTranslation();
@@ -55,6 +56,7 @@ const Account = ({navigation}) => {
               value={i18n.language}
               onPick={(language) => dispatch(languageChosen(language))}
             />
+            <PermissionRow />
           </Card>
         </Section>
         <PracticeNotice />

@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import MutationError from '../../components/MutationError';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
+import PermissionBanner from '../notifications/PermissionBanner';
 
 const toggles = ['call', 'fob', 'schedule'];
 
@@ -18,6 +19,7 @@ const NotificationSection = ({unit}) => {
 
   return (
     <Section title={t('settings.notifications.title')}>
+      <PermissionBanner />
       <Card>
         {toggles.map((toggle) => (
           <SwitchRow

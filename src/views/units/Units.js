@@ -9,6 +9,7 @@ import PracticeNotice from '../../components/PracticeNotice';
 import RefreshError from '../../components/RefreshError';
 import Screen from '../../components/Screen';
 import useReadOnly from '../../hooks/useReadOnly';
+import PermissionBanner from '../notifications/PermissionBanner';
 import UnitCard from './UnitCard';
 
 const Units = ({navigation}) => {
@@ -45,7 +46,9 @@ const Units = ({navigation}) => {
         <PageList
           data={units.data}
           renderItem={({item}) => <UnitCard unit={item} />}
-          ListHeaderComponent={units.error && <RefreshError query={units} />}
+          ListHeaderComponent={
+            units.error ? <RefreshError query={units} /> : <PermissionBanner />
+          }
           ListFooterComponent={<PracticeNotice />}
         />
       ) : (

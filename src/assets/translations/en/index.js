@@ -5,11 +5,16 @@ import common from './common';
 import entries from './entries';
 import errors from './errors';
 import forwarding from './forwarding';
+import keys from './keys';
+import log from './log';
+import notifications from './notifications';
 import plans from './plans';
+import schedules from './schedules';
 import settings from './settings';
 import timeZones from './timeZones';
 import unitHome from './unitHome';
 import units from './units';
+import windows from './windows';
 
 const en = {
   account,
@@ -19,11 +24,16 @@ const en = {
   entries,
   errors,
   forwarding,
+  keys,
+  log,
+  notifications,
   plans,
+  schedules,
   settings,
   timeZones,
   unitHome,
   units,
+  windows,
 };
 
 export default en;

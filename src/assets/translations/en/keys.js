@@ -1,0 +1,36 @@
+export default {
+  about:
+    'A key is a link. Its holder taps it at your building, dials your buzzer, and the door opens. They install nothing.',
+  empty: 'No keys yet',
+  add: 'New key',
+  addFirst: 'Create a key',
+  edit: 'Edit key',
+  create: 'Create and share',
+  holderName: 'Holder name',
+  holderHint: 'Shown in the log when the key is used.',
+  accessType: 'Access',
+  status: {active: 'Active', expired: 'Expired', revoked: 'Revoked'},
+  savedExpired: 'Saved. These dates have passed, so the key is expired.',
+  expiredNote:
+    'This key has expired. New dates give it a new link, and the old link stays closed.',
+  link: {
+    title: 'Link',
+    note: 'Anyone who has this link can use the key.',
+    share: 'Share',
+    copy: 'Copy link',
+  },
+  share: {
+    withName: 'Share the key for {{name}}',
+    title: 'Your key to {{unit}}',
+    message:
+      'Here is your key to {{unit}}. At the building, open this link, tap “I’m at the door”, then dial the buzzer.',
+    copied: 'Link copied. Paste it into a message.',
+    failed: 'The link could not be shared. Open the key to copy it.',
+  },
+  revoke: {
+    action: 'Revoke key',
+    title: 'Revoke this key?',
+    text: 'The link for {{name}} stops working at once. This cannot be undone.',
+    confirm: 'Revoke',
+  },
+};

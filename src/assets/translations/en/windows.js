@@ -1,0 +1,36 @@
+export default {
+  types: {
+    always: 'Always',
+    weekly: 'Weekly',
+    range: 'Date range',
+    once: 'One-time',
+  },
+  typeHints: {
+    always: 'Works at any time, until you revoke it.',
+    weekly: 'Repeats each week, on the days that you choose.',
+    range: 'One unbroken stay, nights included. It then expires.',
+    once: 'Runs once, then turns itself off.',
+  },
+  fields: {
+    days: 'Days',
+    date: 'Date',
+    startDate: 'Start date',
+    endDate: 'End date',
+    startTime: 'Start time',
+    endTime: 'End time',
+  },
+  optional: '{{label}} (optional)',
+  clear: 'Clear: {{label}}',
+  choose: 'Choose',
+  done: 'Done',
+  nextDay: 'Ends the next day.',
+  zoneNote: 'Times are in the unit’s time zone: {{zone}}.',
+  summary: {
+    always: 'Any time',
+    everyDay: 'Every day',
+    allDay: 'All day',
+    between: '{{start}} – {{end}}',
+    from: 'from {{date}}',
+    until: 'until {{date}}',
+  },
+};

@@ -1,0 +1,36 @@
+export default {
+  about:
+    'Une clé est un lien. La personne l’ouvre devant l’immeuble, compose votre code à l’interphone, et la porte s’ouvre. Rien à installer.',
+  empty: 'Aucune clé pour l’instant',
+  add: 'Nouvelle clé',
+  addFirst: 'Créer une clé',
+  edit: 'Modifier la clé',
+  create: 'Créer et partager',
+  holderName: 'Nom de la personne',
+  holderHint: 'Paraît dans le journal quand la clé sert.',
+  accessType: 'Accès',
+  status: {active: 'Active', expired: 'Expirée', revoked: 'Révoquée'},
+  savedExpired: 'Enregistré. Ces dates sont passées\u00a0: la clé est expirée.',
+  expiredNote:
+    'Cette clé est expirée. De nouvelles dates lui donnent un nouveau lien, et l’ancien reste invalide.',
+  link: {
+    title: 'Lien',
+    note: 'Toute personne qui a ce lien peut utiliser la clé.',
+    share: 'Partager',
+    copy: 'Copier le lien',
+  },
+  share: {
+    withName: 'Partager la clé de {{name}}',
+    title: 'Votre clé pour {{unit}}',
+    message:
+      'Voici votre clé pour {{unit}}. Devant l’immeuble, ouvrez ce lien, touchez «\u00a0Je suis à la porte\u00a0», puis composez le code à l’interphone.',
+    copied: 'Lien copié. Collez-le dans un message.',
+    failed: 'Le lien n’a pas pu être partagé. Ouvrez la clé pour le copier.',
+  },
+  revoke: {
+    action: 'Révoquer la clé',
+    title: 'Révoquer cette clé?',
+    text: 'Le lien de {{name}} cesse aussitôt de fonctionner. Cette action est définitive.',
+    confirm: 'Révoquer',
+  },
+};

@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {keySchema} from '../../../rules/schemas';
+import {useRevokeKey, useSaveKey} from '../../api/keys';
+import Card from '../../components/Card';
+import ConfirmRow from '../../components/ConfirmRow';
+import FormPage from '../../components/form/FormPage';
+import TextField from '../../components/form/TextField';
+import Notice from '../../components/Notice';
+import useServerForm from '../../hooks/useServerForm';
+import useToast from '../../hooks/useToast';
+import WindowFields from '../windows/WindowFields';
+import {windowValues} from '../windows/windowValues';
+import KeyLink from './KeyLink';
+import useShareKey from './useShareKey';
+
+const newKey = {holderName: '', type: 'always'};
+
+const KeyEditor = ({unit, virtualKey = newKey}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const shareKey = useShareKey(unit);
+  const saveKey = useSaveKey(unit.id);
+  const revokeKey = useRevokeKey(unit.id);
+  const {id, holderName, status, url} = virtualKey;
+
+  const onSaved = (saved) => {
+    navigation.goBack();
+    if (saved.status === 'expired') {
+      showToast(t('keys.savedExpired'));
+    } else if (saved.url !== url) {
+      shareKey(saved);
+    }
+  };
+
+  const form = useServerForm({
+    schema: keySchema,
+    defaultValues: {holderName, ...windowValues(virtualKey)},
+    save: (values) => saveKey.mutateAsync({id, ...values}),
+    onSaved,
+  });
+
+  const leave = () => {
+    form.reset();
+    navigation.goBack();
+  };
+
+  return (
+    <FormPage form={form} submitLabel={id ? undefined : t('keys.create')}>
+      {status === 'expired' && <Notice text={t('keys.expiredNote')} />}
+      {status === 'revoked' && <Notice text={t('errors.key_revoked')} />}
+      <TextField
+        name="holderName"
+        label={t('keys.holderName')}
+        hint={t('keys.holderHint')}
+        autoComplete="off"
+        autoCapitalize="words"
+      />
+      <WindowFields
+        typeLabel={t('keys.accessType')}
+        types={['always', 'weekly', 'range']}
+        timeZone={unit.timeZone}
+        datedWeeks
+      />
+      {status === 'active' && (
+        <KeyLink url={url} onShare={() => shareKey(virtualKey)} />
+      )}
+      {id && (
+        <Card>
+          <ConfirmRow
+            title={t('keys.revoke.action')}
+            endIcon="key-remove"
+            mutation={revokeKey}
+            variables={id}
+            dialog={{
+              title: t('keys.revoke.title'),
+              text: t('keys.revoke.text', {name: holderName}),
+              confirmLabel: t('keys.revoke.confirm'),
+            }}
+            onDone={leave}
+          />
+        </Card>
+      )}
+    </FormPage>
+  );
+};
+
+export default KeyEditor;

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+
+import Button from '../../components/Button';
+import Row from '../../components/Row';
+import {emitTestEvent} from '../../native/Push';
+import useNotificationPermission from './useNotificationPermission';
+
+const PermissionRow = () => {
+  const {t} = useTranslation();
+  const {status, turnOn} = useNotificationPermission();
+
+  const sendTest = () =>
+    emitTestEvent({
+      title: t('notifications.test.title'),
+      body: t('notifications.test.body'),
+    });
+
+  return (
+    <Row
+      icon="bell-outline"
+      title={t('notifications.title')}
+      detail={status && t(`notifications.status.${status}`)}
+      endIcon={turnOn && 'chevron-right'}
+      onPress={turnOn}
+      controls={
+        status === 'granted' && (
+          <Button
+            small
+            kind="plain"
+            label={t('notifications.test.action')}
+            onPress={sendTest}
+          />
+        )
+      }
+    />
+  );
+};
+
+export default PermissionRow;

@@ -1,0 +1,60 @@
+import {useFormContext, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {weekdayNames} from '../../../rules/time';
+import Card from '../../components/Card';
+import ChoiceField from '../../components/form/ChoiceField';
+import SwitchRow from '../../components/SwitchRow';
+import FieldPair from './FieldPair';
+import WindowField from './WindowField';
+import {allDay, usualHours} from './windowValues';
+
+const dayOptions = (language) =>
+  weekdayNames(language).map((label, value) => ({
+    value,
+    label,
+    spokenLabel: weekdayNames(language, {long: true})[value],
+  }));
+
+const WeeklyFields = () => {
+  const {t, i18n} = useTranslation();
+  const {setValue, formState} = useFormContext();
+  const [startTime, endTime] = useWatch({name: ['startTime', 'endTime']});
+  const isAllDay = startTime === allDay.startTime && endTime === allDay.endTime;
+  const endsNextDay = endTime !== '' && endTime < startTime;
+
+  const setAllDay = (wanted) =>
+    Object.entries(wanted ? allDay : usualHours).forEach(([name, time]) =>
+      setValue(name, time, {
+        shouldDirty: true,
+        shouldValidate: formState.isSubmitted,
+      }),
+    );
+
+  return (
+    <>
+      <ChoiceField
+        multiple
+        name="days"
+        label={t('windows.fields.days')}
+        options={dayOptions(i18n.language)}
+      />
+      <Card>
+        <SwitchRow
+          title={t('windows.summary.allDay')}
+          value={isAllDay}
+          onChange={setAllDay}
+        />
+      </Card>
+      <FieldPair>
+        <WindowField name="startTime" />
+        <WindowField
+          name="endTime"
+          hint={endsNextDay && t('windows.nextDay')}
+        />
+      </FieldPair>
+    </>
+  );
+};
+
+export default WeeklyFields;
