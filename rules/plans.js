@@ -11,6 +11,17 @@ const refundDeadline = (firstPlanStartedAt) =>
 /** When a plan whose renewal was declined becomes past due, in ms. */
 const graceDeadline = (declinedAt) => declinedAt + GRACE_DAYS * DAY;
 
+/** A stored plan's status at this moment, which does not wait for the renewal job. */
+function planStatusAt({planStatus, renews, paidUntil, declinedAt}, now) {
+  if (planStatus !== 'active') {
+    return planStatus;
+  }
+  if (!renews && paidUntil <= now) {
+    return 'canceled';
+  }
+  return declinedAt && graceDeadline(declinedAt) <= now ? 'past_due' : 'active';
+}
+
 /** What a year costs less than twelve months, in cents. */
 function annualSaving(plans) {
   const amountOf = (interval) =>
@@ -23,5 +34,6 @@ export {
   annualSaving,
   graceDeadline,
   planIntervals,
+  planStatusAt,
   refundDeadline,
 };

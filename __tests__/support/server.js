@@ -1,0 +1,136 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {fileURLToPath} from 'node:url';
+import {openDatabase} from '../../server/db/database.js';
+import {createLogger} from '../../server/logger.js';
+import {addToPool} from '../../server/services/numberPool.js';
+import {readSettings} from '../../server/settings.js';
+import {startServer} from '../../server/start.js';
+
+const cliPath = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
+
+const scratchRoot = mkdtempSync(join(tmpdir(), 'buzzer-'));
+process.on('exit', () => rmSync(scratchRoot, {recursive: true, force: true}));
+
+/** A new folder, removed when the test process ends. */
+const scratchFolder = () => mkdtempSync(join(scratchRoot, 'test-'));
+
+/** With a trunk set, fictional numbers are not offered, so the pool gets some in area code 416. */
+async function stockPool(location) {
+  const db = await openDatabase(location);
+  await addToPool(
+    db,
+    Array.from({length: 500}, (_, index) => ({
+      number: `+1416333${1000 + index}`,
+    })),
+  );
+  await db.destroy();
+}
+
+async function testEnvironment(env) {
+  const filled = {
+    BUZZER_HTTP_PORT: '0',
+    BUZZER_SIP_PORT: '0',
+    BUZZER_WEB_ROOT: process.env.BUZZER_WEB_ROOT,
+    ...(env.BUZZER_TRUNK && {
+      BUZZER_BILLING: 'local',
+      BUZZER_PUBLIC_URL: 'https://buzzer.example.com',
+    }),
+    BUZZER_DATABASE: join(scratchFolder(), 'buzzer.sqlite'),
+    ...env,
+  };
+  if (env.BUZZER_TRUNK && !env.BUZZER_DATABASE) {
+    await stockPool(filled.BUZZER_DATABASE);
+  }
+  return filled;
+}
+
+/** The real server in this process, on free ports, with a database of its own. */
+async function startTestServer(env = {}, {timings} = {}) {
+  const mails = [];
+  const logs = [];
+  const filled = await testEnvironment(env);
+  const server = await startServer(readSettings(filled), {
+    logger: createLogger('debug', {write: (line) => logs.push(line)}),
+    print: (mail) => mails.push(mail),
+    timings,
+  });
+  return {
+    ...server,
+    sip: server.phoneService.address,
+    env: filled,
+    mails,
+    logs,
+  };
+}
+
+/** The real server as `virtual-buzzer serve`. `output()` is all that it has printed and logged. */
+async function spawnServer(env = {}, {nodeOptions = []} = {}) {
+  const filled = await testEnvironment(env);
+  const child = spawn(process.execPath, [...nodeOptions, cliPath, 'serve'], {
+    env: {PATH: process.env.PATH, ...filled},
+  });
+  const closed = once(child, 'close');
+  let output = '';
+  [child.stdout, child.stderr].forEach((stream) =>
+    stream.on('data', (text) => (output += text)),
+  );
+  const [, url, host, port] = await until(() => {
+    if (child.exitCode !== null) {
+      throw new Error(`The server did not start:\n${output}`);
+    }
+    return output.match(/HTTP +(\S+)\n.*udp:\/\/(\S+):(\d+)\n/);
+  }, 30_000);
+  return {
+    url,
+    sip: {host, port: Number(port)},
+    env: filled,
+    child,
+    output: () => output,
+    async stop(signal = 'SIGINT') {
+      child.kill(signal);
+      await closed;
+    },
+  };
+}
+
+const realNow = Date.now;
+
+/** Moves this process's clock, which keeps running from there. */
+function travelTo(time) {
+  const shift = new Date(time).getTime() - realNow();
+  Date.now = () => realNow() + shift;
+}
+
+function travelBack() {
+  Date.now = realNow;
+}
+
+/** Polls until the condition gives something truthy, and returns that. */
+async function until(condition, timeoutMs = 10_000) {
+  const deadline = performance.now() + timeoutMs;
+  for (;;) {
+    const result = await condition();
+    if (result) {
+      return result;
+    }
+    if (performance.now() > deadline) {
+      throw new Error(`Still not true after ${timeoutMs} ms: ${condition}`);
+    }
+    await sleep(10);
+  }
+}
+
+export {
+  cliPath,
+  scratchFolder,
+  spawnServer,
+  startTestServer,
+  travelBack,
+  travelTo,
+  until,
+};

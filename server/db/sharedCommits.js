@@ -1,0 +1,45 @@
+import {isPostgres} from './database.js';
+
+/**
+ * Gives a `transact(work)` for the busiest writes. SQLite waits for the disk at each commit, so
+ * work that arrives together shares one; PostgreSQL does that by itself. Work may run twice, so
+ * it must touch nothing but the database.
+ */
+function shareCommits(db) {
+  const alone = (work) => db.transaction(work);
+  if (isPostgres(db)) {
+    return alone;
+  }
+
+  let waiting = [];
+
+  async function commitWaiting() {
+    const jobs = waiting;
+    waiting = [];
+    try {
+      const results = await alone(async (trx) => {
+        const done = [];
+        for (const {work} of jobs) {
+          done.push(await work(trx));
+        }
+        return done;
+      });
+      jobs.forEach(({resolve}, index) => resolve(results[index]));
+    } catch (error) {
+      // One bad job must not fail its neighbours, but a failing database fails them all.
+      const databaseFailed = /^SQLITE_(?!CONSTRAINT)/.test(error.code);
+      jobs.forEach(({work, resolve, reject}) =>
+        databaseFailed ? reject(error) : resolve(alone(work)),
+      );
+    }
+  }
+
+  return (work) =>
+    new Promise((resolve, reject) => {
+      if (waiting.push({work, resolve, reject}) === 1) {
+        setImmediate(commitWaiting);
+      }
+    });
+}
+
+export {shareCommits};

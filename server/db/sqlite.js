@@ -1,0 +1,46 @@
+import {mkdirSync} from 'node:fs';
+import {dirname} from 'node:path';
+
+const STATEMENTS_KEPT = 500;
+
+function keepStatements(connection) {
+  const prepare = connection.prepare.bind(connection);
+  const statements = new Map();
+  connection.prepare = (sql) => {
+    if (!statements.has(sql)) {
+      if (statements.size >= STATEMENTS_KEPT) {
+        statements.clear();
+      }
+      // Knex begins deferred transactions, which fail instead of waiting when another
+      // process, such as an import, writes between their first read and first write.
+      statements.set(sql, prepare(sql === 'BEGIN;' ? 'BEGIN IMMEDIATE;' : sql));
+    }
+    return statements.get(sql);
+  };
+}
+
+function setUp(connection, done) {
+  try {
+    connection.pragma('journal_mode = WAL');
+    connection.pragma('synchronous = FULL');
+    connection.pragma('foreign_keys = ON');
+    keepStatements(connection);
+    done(null, connection);
+  } catch (error) {
+    done(error, connection);
+  }
+}
+
+function sqliteConfig(filename) {
+  if (filename !== ':memory:') {
+    mkdirSync(dirname(filename), {recursive: true, mode: 0o700});
+  }
+  return {
+    client: 'better-sqlite3',
+    connection: {filename},
+    useNullAsDefault: true,
+    pool: {min: 1, max: 1, afterCreate: setUp},
+  };
+}
+
+export {sqliteConfig};

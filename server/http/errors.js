@@ -1,0 +1,61 @@
+import {Refusal} from '../services/Refusal.js';
+
+/** Every other refusal is a 422: a bad value, or a limit reached. */
+const codesByStatus = {
+  400: ['bad_request'],
+  401: ['unauthorized'],
+  404: ['not_found'],
+  409: [
+    'email_taken',
+    'idempotency_conflict',
+    'key_revoked',
+    'number_already_set',
+    'number_needed',
+    'number_taken',
+    'order_mismatch',
+    'phone_duplicate',
+    'plan_active',
+    'plan_busy',
+    'plan_ended',
+    'plan_inactive',
+    'receipt_used',
+    'refund_unavailable',
+    'region_locked',
+  ],
+  413: ['body_too_large'],
+  429: ['ring_limit', 'too_many_requests'],
+  500: ['internal'],
+  503: ['billing_unavailable', 'reset_unavailable', 'unavailable'],
+};
+
+const statusOf = (code) =>
+  Number(
+    Object.keys(codesByStatus).find((status) =>
+      codesByStatus[status].includes(code),
+    ) ?? 422,
+  );
+
+function toRefusal(error, log) {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (error.statusCode < 500) {
+    return new Refusal(
+      {404: 'not_found', 413: 'body_too_large'}[error.statusCode] ??
+        'bad_request',
+    );
+  }
+  log.error({err: error}, 'a request failed');
+  // Anything but a slip in our own code is the database failing, which a retry may outlast.
+  const isOurSlip = [TypeError, RangeError, ReferenceError].some(
+    (kind) => error instanceof kind,
+  );
+  return new Refusal(isOurSlip ? 'internal' : 'unavailable');
+}
+
+function replyWithError(error, request, reply) {
+  const {code, message, field} = toRefusal(error, request.log);
+  return reply.code(statusOf(code)).send({error: {code, message, field}});
+}
+
+export {replyWithError};

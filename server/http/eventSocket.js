@@ -1,0 +1,70 @@
+import {SECOND} from '../../rules/time.js';
+import {Refusal} from '../services/Refusal.js';
+
+const HELLO_TIMEOUT_MS = 10 * SECOND;
+const PING_EVERY_MS = 30 * SECOND;
+const MAX_UNSENT_BYTES = 1024 * 1024;
+const UNAUTHORIZED = 4401;
+const TRY_AGAIN = 1013;
+
+function readToken(message) {
+  try {
+    return String(JSON.parse(message).token);
+  } catch {
+    return '';
+  }
+}
+
+/** GET /events. The token comes in the first message, as URLs end up in proxies' logs. */
+async function eventSocket(app, {services: {sessions, subscribe}}) {
+  const silent = new WeakSet();
+
+  async function follow(socket, token) {
+    const {id, sessionId} = await sessions.authenticate(token);
+    if (socket.readyState !== socket.OPEN) {
+      return;
+    }
+    const unsubscribe = subscribe(id, (message) => {
+      if (message.type === 'sessionEnded') {
+        if (message.sessionId === sessionId) {
+          socket.close(UNAUTHORIZED);
+        }
+      } else if (socket.bufferedAmount > MAX_UNSENT_BYTES) {
+        socket.terminate(); // the app catches up when it reconnects
+      } else {
+        socket.send(JSON.stringify(message));
+      }
+    });
+    socket.on('close', unsubscribe);
+    // The session may have ended between the first look and the subscription.
+    await sessions.authenticate(token);
+    socket.send(JSON.stringify({type: 'ready'}));
+  }
+
+  app.get('/events', {websocket: true}, (socket) => {
+    const hello = setTimeout(() => socket.close(TRY_AGAIN), HELLO_TIMEOUT_MS);
+    socket.on('close', () => clearTimeout(hello));
+    socket.on('pong', () => silent.delete(socket));
+    socket.once('message', (message) => {
+      clearTimeout(hello);
+      follow(socket, readToken(message)).catch((error) =>
+        socket.close(error instanceof Refusal ? UNAUTHORIZED : TRY_AGAIN),
+      );
+    });
+  });
+
+  // Pings keep proxies from closing quiet sockets, and find phones that left without a word.
+  const pinging = setInterval(() => {
+    for (const socket of app.websocketServer.clients) {
+      if (silent.has(socket)) {
+        socket.terminate();
+      } else {
+        silent.add(socket);
+        socket.ping();
+      }
+    }
+  }, PING_EVERY_MS).unref();
+  app.addHook('onClose', async () => clearInterval(pinging));
+}
+
+export {eventSocket};

@@ -1,0 +1,94 @@
+:root {
+  color-scheme: light dark;
+  --page: #f6f3f1;
+  --card: #fff;
+  --text: #231a17;
+  --muted: #655c58;
+  --accent: #b8432a;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #191312;
+    --card: #2a211f;
+    --text: #f6f3f1;
+    --muted: #c4b8b3;
+    --accent: #f4c7ba;
+  }
+}
+body {
+  margin: 0;
+  font:
+    1.0625rem/1.45 system-ui,
+    sans-serif;
+  background: var(--page);
+  color: var(--text);
+  overflow-wrap: anywhere;
+}
+header {
+  padding: 1rem;
+  background: #b8432a;
+  color: #fff;
+  font-weight: 600;
+  text-align: center;
+}
+main,
+footer {
+  box-sizing: border-box;
+  width: 90%;
+  max-width: 28rem;
+  margin: 1.5rem auto;
+}
+main {
+  padding: 1.5rem;
+  border-radius: 10px;
+  background: var(--card);
+  box-shadow: 0 1px 3px #0003;
+}
+footer {
+  text-align: center;
+}
+h1 {
+  margin: 0 0 0.5rem;
+  font-size: 1.5rem;
+  line-height: 1.2;
+}
+h2 {
+  margin: 1.5rem 0 0.5rem;
+  color: var(--accent);
+  font-size: 1.375rem;
+  line-height: 1.2;
+}
+p {
+  margin: 0.5rem 0 0;
+}
+small {
+  color: var(--muted);
+}
+a {
+  display: inline-block;
+  padding: 0.75rem;
+  color: var(--accent);
+}
+button {
+  width: 100%;
+  min-height: 3.75rem;
+  margin-top: 1.5rem;
+  border: 0;
+  border-radius: 10px;
+  background: #b8432a;
+  color: #fff;
+  font: inherit;
+  font-size: 1.25rem;
+  font-weight: 600;
+  cursor: pointer;
+}
+button.quiet {
+  min-height: 3rem;
+  border: 1px solid;
+  background: none;
+  color: var(--accent);
+  font-size: 1rem;
+}
+button:active {
+  opacity: 0.7;
+}

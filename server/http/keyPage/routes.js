@@ -1,0 +1,56 @@
+import Negotiator from 'negotiator';
+import {MINUTE, SECOND, languages} from '../../../rules/time.js';
+import {now} from '../../clock.js';
+import {renderKeyPage} from './render.js';
+
+const languageOf = (request) =>
+  languages.find((code) => code === request.query.lang) ??
+  new Negotiator(request).language(languages) ??
+  'en';
+
+const pathOf = ({params}) => `/k/${encodeURIComponent(params.token)}`;
+
+function sendPage(request, reply, link, status) {
+  const at = now();
+  if (link.state === 'armed') {
+    // With no script, the time left stays true by a reload at each whole minute of it.
+    reply.header(
+      'refresh',
+      Math.ceil(((link.key.armedUntil - at) % MINUTE || MINUTE) / SECOND),
+    );
+  }
+  return reply
+    .code(link.state === 'invalid' ? 404 : status)
+    .header('cache-control', 'no-store')
+    .type('text/html; charset=utf-8')
+    .send(
+      renderKeyPage(link, {
+        language: languageOf(request),
+        path: pathOf(request),
+        now: at,
+      }),
+    );
+}
+
+/** The key holder's page. Only the POST arms, since chat apps fetch links for their previews. */
+async function keyPageRoutes(app, {services: {keyLinks}}) {
+  app.setErrorHandler((err, request, reply) => {
+    request.log.error({err}, 'the key page failed');
+    return sendPage(request, reply, {state: 'failed'}, err.statusCode ?? 503);
+  });
+
+  app.get('/k/:token', async (request, reply) =>
+    sendPage(request, reply, await keyLinks.inspect(request.params.token), 200),
+  );
+
+  app.post('/k/:token/arm', async (request, reply) => {
+    const link = await keyLinks.arm(request.params.token);
+    if (link.state !== 'armed') {
+      return sendPage(request, reply, link, 409);
+    }
+    const chosen = request.query.lang ? `?lang=${languageOf(request)}` : '';
+    return reply.redirect(pathOf(request) + chosen, 303);
+  });
+}
+
+export {keyPageRoutes};

@@ -1,0 +1,165 @@
+// What the API answers with, for the OpenAPI document. A test holds real replies to these.
+import * as v from 'valibot';
+import {planIntervals} from '../../rules/plans.js';
+import {problemMessages} from '../../rules/problems.js';
+import {entryKinds} from '../../rules/schemas.js';
+import {languages} from '../../rules/time.js';
+
+const text = v.string();
+const maybeText = v.nullable(text);
+const flag = v.boolean();
+const whole = v.pipe(v.number(), v.integer());
+const instant = v.pipe(text, v.isoTimestamp());
+const maybeInstant = v.nullable(instant);
+const planInterval = v.picklist(planIntervals);
+
+const listOf = (item, more) => v.strictObject({items: v.array(item), ...more});
+
+const user = v.strictObject({
+  id: text,
+  email: text,
+  createdAt: instant,
+  pushToken: maybeText,
+  billingCustomerId: text,
+  language: v.picklist(languages),
+  firstPlanAvailable: flag,
+});
+
+const entry = v.strictObject({
+  id: text,
+  unitId: text,
+  at: instant,
+  kind: v.picklist(entryKinds),
+  outcome: v.picklist([
+    'ringing',
+    'answered',
+    'opened',
+    'no_answer',
+    'caller_hung_up',
+    'voicemail',
+    'paused',
+    'no_phones',
+    'plan_inactive',
+    'busy',
+    'failed',
+    'interrupted',
+  ]),
+  keyId: maybeText,
+  scheduleId: maybeText,
+  answeredBy: maybeText,
+  sourceName: maybeText,
+  callerId: text,
+  durationSec: whole,
+});
+
+const unit = v.strictObject({
+  id: text,
+  ownerId: text,
+  label: text,
+  country: v.picklist(['CA', 'US']),
+  region: text,
+  areaCode: text,
+  timeZone: text,
+  phoneNumber: maybeText,
+  numberProviderId: maybeText,
+  doorTone: text,
+  forwardingPaused: flag,
+  notifyPrefs: v.strictObject({call: flag, fob: flag, schedule: flag}),
+  planId: maybeText,
+  planStatus: v.picklist(['pending', 'active', 'past_due', 'canceled']),
+  planInterval: v.nullable(planInterval),
+  firstPlanStartedAt: maybeInstant,
+  renews: flag,
+  paidUntil: maybeInstant,
+  graceUntil: maybeInstant,
+  resumable: flag,
+  refundEligible: flag,
+  refundUntil: maybeInstant,
+  managerTold: flag,
+  firstBuzzAt: maybeInstant,
+  phoneCount: whole,
+  lastEntry: v.nullable(entry),
+  createdAt: instant,
+});
+
+const phone = v.strictObject({
+  id: text,
+  unitId: text,
+  name: text,
+  number: text,
+  order: whole,
+  confirmAnswer: flag,
+  lastResult: v.nullable(
+    v.picklist([
+      'answered',
+      'no_answer',
+      'refused',
+      'blocked',
+      'voicemail',
+      'unreachable',
+    ]),
+  ),
+  lastResultAt: maybeInstant,
+});
+
+const windowFields = {
+  id: text,
+  unitId: text,
+  days: v.array(whole),
+  startTime: maybeText,
+  endTime: maybeText,
+  endDate: maybeText,
+  createdAt: instant,
+};
+
+const replies = {
+  user,
+  unit,
+  phone,
+  session: v.strictObject({token: text, user}),
+  key: v.strictObject({
+    ...windowFields,
+    holderName: text,
+    token: text,
+    url: text,
+    type: v.picklist(['always', 'weekly', 'range']),
+    startDate: maybeText,
+    status: v.picklist(['active', 'revoked', 'expired']),
+    armedUntil: maybeInstant,
+  }),
+  schedule: v.strictObject({
+    ...windowFields,
+    name: text,
+    type: v.picklist(['weekly', 'once']),
+    date: maybeText,
+    endDateTime: maybeInstant,
+    enabled: flag,
+  }),
+  logPage: listOf(entry, {next: maybeText}),
+  plans: listOf(v.strictObject({planInterval, amount: whole, currency: text})),
+  purchase: v.strictObject({
+    status: v.picklist(['approved', 'none']),
+    receiptToken: maybeText,
+    planInterval: v.optional(planInterval),
+  }),
+  numbers: listOf(v.strictObject({number: text}), {
+    nearby: v.array(v.strictObject({areaCode: text, place: text})),
+  }),
+  testRing: v.strictObject({ringsLeft: whole}),
+  config: v.strictObject({
+    practice: flag,
+    localBilling: flag,
+    passwordReset: flag,
+    sentryDsn: maybeText,
+  }),
+  health: v.strictObject({status: v.literal('ok')}),
+  error: v.strictObject({
+    error: v.strictObject({
+      code: v.picklist(Object.keys(problemMessages)),
+      message: text,
+      field: v.optional(text),
+    }),
+  }),
+};
+
+export {listOf, replies};

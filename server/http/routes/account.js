@@ -1,0 +1,53 @@
+import {
+  accountChangesSchema,
+  changePasswordSchema,
+  deleteAccountSchema,
+} from '../../../rules/schemas.js';
+import {replies} from '../replies.js';
+import {addressOf} from '../requests.js';
+
+function accountRoutes(route, {services: {accounts, sessions}}) {
+  const withAddress = (action) => (request) =>
+    action(request.user, request.body, addressOf(request));
+
+  route('POST /auth/signout', {summary: 'End this session'}, ({user}) =>
+    sessions.end(user),
+  );
+
+  route(
+    'GET /account',
+    {summary: 'Read the account', reply: replies.user},
+    ({user}) => accounts.get(user),
+  );
+
+  route(
+    'PATCH /account',
+    {
+      summary: 'Change the language, push token or (with the password) email',
+      body: accountChangesSchema,
+      reply: replies.user,
+    },
+    withAddress(accounts.update),
+  );
+
+  route(
+    'POST /account/password',
+    {
+      summary: 'Change the password, which ends every session',
+      body: changePasswordSchema,
+      reply: replies.session,
+    },
+    withAddress(accounts.changePassword),
+  );
+
+  route(
+    'DELETE /account',
+    {
+      summary: 'Delete the account, its plans, numbers and data',
+      body: deleteAccountSchema,
+    },
+    withAddress(accounts.remove),
+  );
+}
+
+export {accountRoutes};

@@ -1,0 +1,107 @@
+import {
+  keySchema,
+  phoneChangesSchema,
+  phoneOrderSchema,
+  phoneSchema,
+  scheduleSchema,
+  windowChangesSchema,
+} from '../../../rules/schemas.js';
+import {listOf, replies} from '../replies.js';
+import {attemptOf, onUnit} from '../requests.js';
+
+/** The routes that phones, keys and schedules have in common. */
+function listRoutes(route, noun, service, {body, changes}) {
+  const list = `/units/:id/${noun}s`;
+  const item = `${list}/:${noun}Id`;
+  const reply = replies[noun];
+  const onItem =
+    (action) =>
+    ({user, params, body: input}) =>
+      action(user, params.id, params[`${noun}Id`], input);
+
+  route(
+    `GET ${list}`,
+    {summary: `List ${noun}s`, reply: listOf(reply)},
+    async ({user, params}) => ({
+      items: await service.list(user, params.id),
+    }),
+  );
+
+  route(
+    `POST ${list}`,
+    {summary: `Add a ${noun}`, body, reply, status: 201},
+    (request) =>
+      service.create(
+        request.user,
+        request.params.id,
+        request.body,
+        attemptOf(request),
+      ),
+  );
+
+  route(
+    `PATCH ${item}`,
+    {summary: `Change any of a ${noun}'s fields`, body: changes, reply},
+    onItem(service.update),
+  );
+
+  if (service.remove) {
+    route(
+      `DELETE ${item}`,
+      {summary: `Delete a ${noun}`},
+      onItem(service.remove),
+    );
+  }
+}
+
+function unitListRoutes(
+  route,
+  {services: {phones, keys, schedules}, ringPhone},
+) {
+  listRoutes(route, 'phone', phones, {
+    body: phoneSchema,
+    changes: phoneChangesSchema,
+  });
+  listRoutes(route, 'key', keys, {
+    body: keySchema,
+    changes: windowChangesSchema,
+  });
+  listRoutes(route, 'schedule', schedules, {
+    body: scheduleSchema,
+    changes: windowChangesSchema,
+  });
+
+  route(
+    'PUT /units/:id/phones/order',
+    {
+      summary: 'Reorder the phones',
+      body: phoneOrderSchema,
+      reply: listOf(replies.phone),
+    },
+    onUnit(async (user, unitId, order) => ({
+      items: await phones.reorder(user, unitId, order),
+    })),
+  );
+
+  route(
+    'POST /units/:id/phones/:phoneId/ring',
+    {summary: 'Ring a phone as a test', reply: replies.testRing, status: 202},
+    async ({user, params}) => {
+      const {unit, phone, ringsLeft} = await phones.allowTestRing(
+        user,
+        params.id,
+        params.phoneId,
+      );
+      ringPhone({unit, phone});
+      return {ringsLeft};
+    },
+  );
+
+  route(
+    'POST /units/:id/keys/:keyId/revoke',
+    {summary: 'Revoke a key for good', reply: replies.key},
+    ({user, params}) => keys.revoke(user, params.id, params.keyId),
+  );
+}
+
+export {unitListRoutes};

@@ -1,0 +1,85 @@
+import {pathToFileURL} from 'node:url';
+import pTimeout from 'p-timeout';
+import * as v from 'valibot';
+import {planIntervals} from '../../rules/plans.js';
+import {SECOND} from '../../rules/time.js';
+import {now} from '../clock.js';
+import {OperatorError} from '../OperatorError.js';
+import {Refusal} from '../services/Refusal.js';
+
+// Under the app's own 15 s, so that the user sees our answer.
+const TIMEOUT_MS = 10 * SECOND;
+
+const instant = v.pipe(
+  v.union([v.date(), v.pipe(v.string(), v.isoTimestamp())]),
+  v.transform((time) => new Date(time).getTime()),
+);
+
+/** What each function of the module must return. docs/billing.md is the operator's guide. */
+const replies = {
+  verify: v.nullish(
+    v.object({
+      planId: v.pipe(v.string(), v.nonEmpty()),
+      planInterval: v.picklist(planIntervals),
+      paidUntil: instant,
+    }),
+  ),
+  renew: v.variant('status', [
+    v.object({
+      status: v.literal('renewed'),
+      paidUntil: v.pipe(
+        instant,
+        v.check((end) => end > now(), 'paidUntil must be in the future'),
+      ),
+    }),
+    v.object({status: v.literal('declined')}),
+  ]),
+  changeInterval: v.unknown(),
+  cancel: v.unknown(),
+  resume: v.unknown(),
+  refund: v.unknown(),
+};
+
+/** Loads the operator's module. A call that throws, hangs or returns nonsense counts as no answer. */
+async function loadBillingModule(path, logger) {
+  const module = await import(pathToFileURL(path)).catch((error) => {
+    throw new OperatorError(
+      `BUZZER_BILLING could not be loaded: ${error.message}`,
+    );
+  });
+  const missing = Object.keys(replies).filter(
+    (action) => typeof module[action] !== 'function',
+  );
+  if (missing.length > 0) {
+    throw new OperatorError(
+      `BUZZER_BILLING must also export ${missing.join(', ')}.`,
+    );
+  }
+
+  async function call(action, {paidUntil, ...request}) {
+    try {
+      const reply = module[action](
+        paidUntil ? {...request, paidUntil: new Date(paidUntil)} : request,
+      );
+      return v.parse(
+        replies[action],
+        await pTimeout(Promise.resolve(reply), {milliseconds: TIMEOUT_MS}),
+      );
+    } catch (err) {
+      logger.error({err, action}, 'billing gave no usable answer');
+      throw new Refusal('billing_unavailable');
+    }
+  }
+
+  return {
+    source: 'operator',
+    ...Object.fromEntries(
+      Object.keys(replies).map((action) => [
+        action,
+        (request) => call(action, request),
+      ]),
+    ),
+  };
+}
+
+export {loadBillingModule};

@@ -1,0 +1,188 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {SECOND} from '../../rules/time.js';
+import {now} from '../clock.js';
+import {shareCommits} from '../db/sharedCommits.js';
+import {lockUnitByNumber, readBuzzFacts} from './buzzFacts.js';
+import {presentEntry} from './log.js';
+import {unitChanges} from './unitChanges.js';
+
+const LIVE_OUTCOMES = ['ringing', 'opened'];
+
+/**
+ * @typedef {object} EntryHandle A call's log entry, for the call to update.
+ * @property {number} id
+ * @property {object} row
+ * @property {object} unit
+ * @property {Promise<void>} saved settles once every update so far is stored
+ */
+
+/** The log from the call engine's side. */
+function createBuzzes(context) {
+  const {db, bus, unitViews, notifications, serverId, logger} = context;
+  const transact = shareCommits(db);
+  const unitNews = unitChanges(context, 'unit');
+  const phoneNews = unitChanges(context, 'phones');
+  const unsaved = new Set();
+  let stopping = false;
+
+  function announce(unit, row, isNewOutcome) {
+    const entry = presentEntry(row);
+    bus.publish(unit.ownerId, {type: 'entry', entry});
+    if (isNewOutcome) {
+      notifications.aboutEntry(unit, entry);
+    }
+  }
+
+  async function insertEntry(
+    trx,
+    unit,
+    {now: at, callerId},
+    {kind, outcome, key, schedule},
+  ) {
+    const row = {
+      unitId: unit.id,
+      at,
+      kind,
+      outcome,
+      callerId,
+      keyId: key?.id ?? null,
+      scheduleId: schedule?.id ?? null,
+      answeredBy: null,
+      sourceName: key?.holderName ?? schedule?.name ?? null,
+      durationSec: 0,
+      liveOn: LIVE_OUTCOMES.includes(outcome) ? serverId : null,
+    };
+    const [{id}] = await trx('entries').insert(row).returning('id');
+    if (!unit.firstBuzzAt) {
+      await trx('units').where({id: unit.id}).update({firstBuzzAt: at});
+    }
+    return {id, row: {...row, id}, unit, saved: Promise.resolve()};
+  }
+
+  /**
+   * Judges a call and stores its entry in one step, so that no door opens unlogged.
+   * @param {(facts: object) => {kind: string, outcome: string, key?: object, schedule?: object}} decide pure
+   * @returns {Promise<{facts: object, decision: object, entry: EntryHandle | null} | null>} null if no
+   *   unit has the number; no entry if a busy one was logged in the last minute
+   */
+  async function admit({number, callerId}, decide) {
+    const admitted = await transact(async (trx) => {
+      const unit = await lockUnitByNumber(trx, number);
+      if (!unit) {
+        return null;
+      }
+      const at = now();
+      const facts = {
+        now: at,
+        callerId,
+        unit: {...unit, planStatus: unitViews.statusOf(unit, at)},
+        ...(await readBuzzFacts(trx, unit.id, at)),
+      };
+      const decision = decide(facts);
+      const repeatsBusy = decision.outcome === 'busy' && facts.busyLoggedLately;
+      return {
+        facts,
+        decision,
+        entry: repeatsBusy
+          ? null
+          : await insertEntry(trx, unit, facts, decision),
+      };
+    });
+    if (admitted?.entry) {
+      const {unit, row} = admitted.entry;
+      // The phones ring first.
+      setImmediate(() => {
+        announce(unit, row, true);
+        if (!unit.firstBuzzAt) {
+          unitNews.announce(unit.ownerId, unit.id);
+        }
+      });
+    }
+    return admitted;
+  }
+
+  /** A call goes on while the database is away, so its result waits until it can be stored. */
+  async function storeEventually(id, changes) {
+    for (;;) {
+      try {
+        return await transact((trx) =>
+          trx('entries').where({id}).update(changes),
+        );
+      } catch (err) {
+        logger.warn({err, entryId: id}, 'a log entry could not be updated yet');
+        if (stopping) {
+          return 0;
+        }
+        await sleep(SECOND);
+      }
+    }
+  }
+
+  function track(saving) {
+    unsaved.add(saving);
+    return saving.finally(() => unsaved.delete(saving));
+  }
+
+  /**
+   * Never rejects.
+   * @param {EntryHandle} entry
+   * @param {{kind?: string, outcome?: string, phone?: object | null, durationSec?: number, ended?: boolean}} news
+   */
+  function update(entry, {kind, outcome, phone, durationSec, ended}) {
+    const before = entry.row;
+    const changes = {
+      kind: kind ?? before.kind,
+      outcome: outcome ?? before.outcome,
+      durationSec: durationSec ?? before.durationSec,
+      ...(phone !== undefined && {
+        answeredBy: phone?.id ?? null,
+        sourceName: phone?.name ?? null,
+      }),
+      ...(ended && {liveOn: null}),
+    };
+    const after = {...before, ...changes};
+    entry.row = after;
+    entry.saved = track(
+      entry.saved.then(async () => {
+        if (await storeEventually(entry.id, changes)) {
+          const isNews =
+            after.outcome !== before.outcome ||
+            after.answeredBy !== before.answeredBy;
+          announce(entry.unit, after, isNews);
+        }
+      }),
+    );
+    return entry.saved;
+  }
+
+  /** Remembers how a phone last took a call, for its row in Forwarding. Never rejects. */
+  async function notePhoneResult(
+    {id, number, lastResult},
+    result,
+    {always = false} = {},
+  ) {
+    if (result === lastResult && !always) {
+      return;
+    }
+    const changed = transact((trx) =>
+      trx('phones')
+        .where({id, number})
+        .update({lastResult: result, lastResultAt: now()})
+        .returning('unitId'),
+    );
+    await track(
+      changed
+        .then(phoneNews.announceRows)
+        .catch((err) => logger.warn({err}, "a phone's result was not stored")),
+    );
+  }
+
+  async function flush() {
+    stopping = true;
+    await Promise.all(unsaved);
+  }
+
+  return {admit, flush, notePhoneResult, update};
+}
+
+export {createBuzzes};

@@ -1,0 +1,205 @@
+import {now} from '../clock.js';
+import {withBillingLock} from './billingLock.js';
+import {findOwnUnit} from './ownership.js';
+import {refuseUnless} from './Refusal.js';
+import {unitChanges} from './unitChanges.js';
+
+const ENDED = {
+  planStatus: 'canceled',
+  renews: false,
+  declinedAt: null,
+  nextBillingAt: null,
+};
+
+const paidUp = (paidUntil) => ({
+  planStatus: 'active',
+  renews: true,
+  paidUntil,
+  declinedAt: null,
+  nextBillingAt: paidUntil,
+});
+
+/** What the billing module is told about a unit's plan. */
+const planOf = ({planId, planInterval, paidUntil}, {billingCustomerId}) => ({
+  planId,
+  customerId: billingCustomerId,
+  planInterval,
+  paidUntil,
+});
+
+const receiptOf = (query, {planSource, planId}) =>
+  query('receipts').where({planSource, planId});
+
+/** What an owner does to a unit's plan. Billing is always told first, so a failure there changes nothing here. */
+function createPlans(context) {
+  const {db, billing, unitViews, settings} = context;
+  const {change} = unitChanges(context, 'unit');
+  const {statusOf} = unitViews;
+
+  const withUnit = (user, unitId, work) =>
+    withBillingLock(db, user.id, async (account) =>
+      work(await findOwnUnit(db, user, unitId), account),
+    );
+
+  /** @param {(trx: object) => Promise<void>} [alsoSave] */
+  const save = (unit, account, changes, alsoSave) =>
+    change(account, unit.id, async (trx) => {
+      await alsoSave?.(trx);
+      await trx('units').where({id: unit.id}).update(changes);
+      return unitViews.get(
+        await trx('users').where({id: account.id}).first(),
+        unit.id,
+        trx,
+      );
+    });
+
+  async function tellBilling(action, unit, account) {
+    // Under real billing, a local-store plan has no charge to change.
+    if (unit.planSource === 'local' && billing.source !== 'local') {
+      return undefined;
+    }
+    refuseUnless(unit.planSource === billing.source, 'billing_unavailable');
+    return billing[action](planOf(unit, account));
+  }
+
+  const stopCharge = (unit, account) =>
+    unit.renews && tellBilling('cancel', unit, account);
+
+  const activate = (user, unitId, {receiptToken}) =>
+    withUnit(user, unitId, async (unit, account) => {
+      const verified = await billing.verify({
+        receiptToken,
+        customerId: account.billingCustomerId,
+      });
+      refuseUnless(
+        verified?.paidUntil > now(),
+        'receipt_invalid',
+        'receiptToken',
+      );
+      const plan = {...verified, planSource: billing.source};
+      const {planId, planSource} = plan;
+      if (unit.planId === planId && unit.planSource === planSource) {
+        return unitViews.get(account, unitId);
+      }
+
+      const receipt = await receiptOf(db, plan).first();
+      if (receipt) {
+        refuseUnless(
+          receipt.userId === user.id && receipt.state !== 'void',
+          'receipt_invalid',
+          'receiptToken',
+        );
+        refuseUnless(receipt.state === 'free', 'receipt_used', 'receiptToken');
+      }
+      refuseUnless(
+        statusOf(unit) !== 'active' || unit.declinedAt,
+        'plan_active',
+      );
+
+      await stopCharge(unit, account);
+      if (receipt) {
+        await tellBilling('resume', plan, account);
+      }
+      const firstPlanStartedAt = unit.firstPlanStartedAt ?? now();
+      return save(
+        unit,
+        account,
+        {...plan, ...paidUp(plan.paidUntil), firstPlanStartedAt},
+        async (trx) => {
+          await (receipt
+            ? receiptOf(trx, plan).update({state: 'used'})
+            : trx('receipts').insert({
+                planSource,
+                planId,
+                userId: user.id,
+                state: 'used',
+              }));
+          await trx('users')
+            .where({id: user.id, firstPlanId: null})
+            .update({firstPlanId: planId, firstPlanStartedAt: now()});
+        },
+      );
+    });
+
+  const update = (user, unitId, changes) =>
+    withUnit(user, unitId, async (unit, account) => {
+      refuseUnless(statusOf(unit) === 'active', 'plan_inactive');
+      const {renews = Boolean(unit.renews), planInterval = unit.planInterval} =
+        changes;
+      if (planInterval !== unit.planInterval) {
+        await tellBilling('changeInterval', {...unit, planInterval}, account);
+        await save(unit, account, {planInterval});
+      }
+      if (renews !== Boolean(unit.renews)) {
+        await tellBilling(
+          renews ? 'resume' : 'cancel',
+          {...unit, planInterval},
+          account,
+        );
+        await save(unit, account, {renews});
+      }
+      return unitViews.get(account, unitId);
+    });
+
+  const cancel = (user, unitId) =>
+    withUnit(user, unitId, async (unit, account) => {
+      refuseUnless(unit.planId, 'plan_inactive');
+      await stopCharge(unit, account);
+      return save(unit, account, ENDED);
+    });
+
+  /** Takes back a cancellation, or tries a declined payment again. */
+  const resume = (user, unitId) =>
+    withUnit(user, unitId, async (unit, account) => {
+      const status = statusOf(unit);
+      refuseUnless(status !== 'pending', 'plan_inactive');
+      if (status === 'canceled') {
+        refuseUnless(unitViews.isResumable(unit), 'plan_ended');
+        await tellBilling('resume', unit, account);
+        return save(unit, account, paidUp(unit.paidUntil));
+      }
+      if (unit.declinedAt) {
+        const renewal = await tellBilling('renew', unit, account);
+        refuseUnless(renewal.status === 'renewed', 'payment_declined');
+        return save(unit, account, paidUp(renewal.paidUntil));
+      }
+      return unitViews.get(account, unitId);
+    });
+
+  const refund = (user, unitId) =>
+    withUnit(user, unitId, async (unit, account) => {
+      refuseUnless(unitViews.isRefundable(unit, account), 'refund_unavailable');
+      await tellBilling('refund', unit, account);
+      return save(unit, account, {...ENDED, paidUntil: now()}, async (trx) => {
+        await receiptOf(trx, unit).update({state: 'void'});
+        await trx('users').where({id: user.id}).update({refundedAt: now()});
+      });
+    });
+
+  /** Ends the plan of a unit that passes `check`, and lets `erase` delete it in the same step. */
+  const endWith = (user, unitId, check, erase) =>
+    withUnit(user, unitId, async (found, account) => {
+      check(found);
+      await stopCharge(found, account);
+      await change(user, unitId, async (trx, unit) => {
+        if (unit.planId && !unit.everHadNumber) {
+          await receiptOf(trx, unit)
+            .where({state: 'used'})
+            .update({state: 'free'});
+        }
+        await erase(trx, unit);
+      });
+    });
+
+  return {
+    activate,
+    cancel,
+    endWith,
+    prices: settings.prices,
+    refund,
+    resume,
+    update,
+  };
+}
+
+export {ENDED, createPlans, paidUp, planOf};

@@ -1,0 +1,53 @@
+import {limits} from '../../rules/limits.js';
+import {DAY, HOUR, MINUTE} from '../../rules/time.js';
+import {now} from '../clock.js';
+import {refuseUnless} from './Refusal.js';
+import {digest} from './secrets.js';
+
+const rates = {
+  signUp: {max: 20, per: HOUR},
+  password: {max: 10, per: 15 * MINUTE},
+  resetByAddress: {max: 20, per: HOUR},
+  resetByEmail: {max: 5, per: HOUR},
+  testRing: {max: limits.testRingsPerDay, per: DAY, problem: 'ring_limit'},
+};
+
+const counterId = (rate, subject) => digest(`${rate} ${subject}`);
+
+/**
+ * Counts one use, or refuses it. Counters live in the database, so they hold across restarts
+ * and servers.
+ * @param {keyof rates} rate
+ * @returns {Promise<number>} the uses left
+ */
+async function spend(db, rate, subject) {
+  const {max, per, problem = 'too_many_requests'} = rates[rate];
+  const id = counterId(rate, subject);
+  const at = now();
+  const unlessExpired = (fresh, kept) =>
+    db.raw(`case when ?? <= ? then ? else ${kept} end`, [
+      'rateCounters.expiresAt',
+      at,
+      fresh,
+    ]);
+  // A full counter matches no row, so a flood of refused tries writes nothing.
+  const [counter] = await db('rateCounters')
+    .insert({id, count: 1, expiresAt: at + per})
+    .onConflict('id')
+    .merge({
+      count: unlessExpired(1, '"rateCounters"."count" + 1'),
+      expiresAt: unlessExpired(at + per, '"rateCounters"."expiresAt"'),
+    })
+    .where('rateCounters.count', '<', max)
+    .orWhere('rateCounters.expiresAt', '<=', at)
+    .returning('count');
+  refuseUnless(counter, problem);
+  return max - counter.count;
+}
+
+const forgive = (db, rate, subject) =>
+  db('rateCounters')
+    .where({id: counterId(rate, subject)})
+    .delete();
+
+export {forgive, spend};

@@ -1,0 +1,105 @@
+import {randomUUID} from 'node:crypto';
+import {limits} from '../../rules/limits.js';
+import {scheduleSchema} from '../../rules/schemas.js';
+import {now, toIso} from '../clock.js';
+import {findOwnUnit, firstOrNotFound} from './ownership.js';
+import {parseOrRefuse, refuseUnless} from './Refusal.js';
+import {hasEnded, readWindow, retime, windowColumns} from './storedWindows.js';
+import {countRows, unitChanges} from './unitChanges.js';
+
+function presentSchedule(row) {
+  const {endsAt, ...schedule} = readWindow(row);
+  return {
+    ...schedule,
+    endDateTime: toIso(endsAt),
+    enabled: Boolean(row.enabled) && !hasEnded(row, now()),
+    createdAt: toIso(row.createdAt),
+  };
+}
+
+const disableEnded = (schedules) =>
+  schedules
+    .where({enabled: true})
+    .where('endsAt', '<=', now())
+    .update({enabled: false});
+
+function scheduleColumns(
+  {name, date = null, enabled = true, ...window},
+  timeZone,
+) {
+  const columns = {...windowColumns({...window, date}, timeZone), name, date};
+  return {...columns, enabled: enabled && !hasEnded(columns, now())};
+}
+
+function createSchedules(context) {
+  const {db} = context;
+  const {add, announceRows, change} = unitChanges(context, 'schedules');
+
+  async function list(user, unitId) {
+    await findOwnUnit(db, user, unitId);
+    return (
+      await db('schedules').where({unitId}).orderBy(['createdAt', 'id'])
+    ).map(presentSchedule);
+  }
+
+  const create = (user, unitId, input, attempt) =>
+    add(
+      user,
+      unitId,
+      async (trx, unit) => {
+        const count = await countRows(trx('schedules').where({unitId}));
+        refuseUnless(count < limits.schedulesPerUnit, 'schedule_limit');
+        const [schedule] = await trx('schedules')
+          .insert({
+            ...scheduleColumns(input, unit.timeZone),
+            id: randomUUID(),
+            unitId,
+            createdAt: now(),
+          })
+          .returning('*');
+        return presentSchedule(schedule);
+      },
+      attempt,
+    );
+
+  const update = (user, unitId, id, changes) =>
+    change(user, unitId, async (trx, unit) => {
+      const before = presentSchedule(
+        await firstOrNotFound(trx('schedules').where({unitId, id})),
+      );
+      const columns = scheduleColumns(
+        parseOrRefuse(scheduleSchema, {...before, ...changes}),
+        unit.timeZone,
+      );
+      refuseUnless(
+        columns.enabled || changes.enabled !== true,
+        'schedule_ended',
+        'date',
+      );
+      const [schedule] = await trx('schedules')
+        .where({id})
+        .update(columns)
+        .returning('*');
+      return presentSchedule(schedule);
+    });
+
+  const remove = (user, unitId, id) =>
+    change(user, unitId, async (trx) =>
+      refuseUnless(
+        await trx('schedules').where({unitId, id}).delete(),
+        'not_found',
+      ),
+    );
+
+  async function moveToZone(trx, unitId, timeZone) {
+    await disableEnded(trx('schedules').where({unitId}));
+    await retime(trx, 'schedules', {unitId}, timeZone);
+  }
+
+  const disableDue = async () =>
+    announceRows(await disableEnded(db('schedules')).returning('unitId'));
+
+  return {create, disableDue, list, moveToZone, remove, update};
+}
+
+export {createSchedules};

@@ -1,0 +1,99 @@
+import {randomUUID} from 'node:crypto';
+import {limits} from '../../rules/limits.js';
+import {defaultTimeZone} from '../../rules/regions.js';
+import {newUnitSchema} from '../../rules/schemas.js';
+import {now} from '../clock.js';
+import {createOnce} from './createOnce.js';
+import {confirmRelease, restNumber} from './numbers.js';
+import {parseOrRefuse, refuseUnless} from './Refusal.js';
+import {countRows, unitChanges} from './unitChanges.js';
+
+const placeFields = ['country', 'region', 'areaCode'];
+
+function changedPlace(unit, changes) {
+  if (
+    placeFields.every(
+      (field) => (changes[field] ?? unit[field]) === unit[field],
+    )
+  ) {
+    return {};
+  }
+  refuseUnless(!unit.phoneNumber, 'region_locked', 'region');
+  const place = parseOrRefuse(newUnitSchema, {...unit, ...changes});
+  return {timeZone: changes.timeZone ?? defaultTimeZone(place)};
+}
+
+function createUnits(context) {
+  const {db, unitViews, plans, keys, schedules} = context;
+  const {announce, change} = unitChanges(context, 'unit');
+
+  async function create(user, input, attempt) {
+    const unit = await createOnce(db, user, attempt, async (trx) => {
+      const owned = await countRows(trx('units').where({ownerId: user.id}));
+      refuseUnless(owned < limits.unitsPerAccount, 'unit_limit');
+      const id = randomUUID();
+      await trx('units').insert({
+        ...input,
+        id,
+        ownerId: user.id,
+        timeZone: input.timeZone ?? defaultTimeZone(input),
+        doorTone: '9',
+        planStatus: 'pending',
+        createdAt: now(),
+      });
+      return unitViews.get(user, id, trx);
+    });
+    announce(user.id, unit.id);
+    return unit;
+  }
+
+  const update = (user, unitId, {notifyPrefs, ...fields}) =>
+    change(user, unitId, async (trx, unit) => {
+      const changes = {
+        timeZone: unit.timeZone,
+        ...fields,
+        ...changedPlace(unit, fields),
+        notifyCall: notifyPrefs?.call,
+        notifyFob: notifyPrefs?.fob,
+        notifySchedule: notifyPrefs?.schedule,
+      };
+      await trx('units').where({id: unitId}).update(changes);
+      if (changes.timeZone !== unit.timeZone) {
+        await keys.moveToZone(trx, unitId, changes.timeZone);
+        await schedules.moveToZone(trx, unitId, changes.timeZone);
+      }
+      return unitViews.get(user, unitId, trx);
+    });
+
+  const erase = (user, unitId, check) =>
+    plans.endWith(user, unitId, check, async (trx, unit) => {
+      await restNumber(trx, unit);
+      await trx('units').where({id: unitId}).delete();
+    });
+
+  const remove = (user, unitId, confirmation) =>
+    erase(
+      user,
+      unitId,
+      (unit) => unit.phoneNumber && confirmRelease(unit, confirmation),
+    );
+
+  async function removeAll(user) {
+    for (const unitId of await db('units')
+      .where({ownerId: user.id})
+      .pluck('id')) {
+      await erase(user, unitId, () => {});
+    }
+  }
+
+  return {
+    create,
+    get: unitViews.get,
+    list: unitViews.list,
+    remove,
+    removeAll,
+    update,
+  };
+}
+
+export {createUnits};

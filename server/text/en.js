@@ -1,0 +1,59 @@
+const en = {
+  entryNotice: {
+    ringing: () => 'Someone is at the door.',
+    answered: ({sourceName}) => `Answered by ${sourceName}.`,
+    opened: ({kind, sourceName}) =>
+      kind === 'fob_entry'
+        ? `Door opened with a key: ${sourceName}.`
+        : `Door opened by a schedule: ${sourceName}.`,
+    no_answer: () => 'Missed buzz: no one answered.',
+    caller_hung_up: () => 'Missed buzz: the visitor hung up.',
+    voicemail: () => 'Missed buzz: it went to voicemail.',
+    paused: () => 'Missed buzz: forwarding is paused.',
+    no_phones: () => 'Missed buzz: there is no phone to ring.',
+    plan_inactive: () => 'Buzz rejected: the plan is not active.',
+    busy: () => 'Buzz rejected: the line was busy.',
+    failed: () => 'A buzz could not be connected.',
+    interrupted: () => 'A buzz was cut off.',
+  },
+  planNotice: {
+    declined:
+      'Your renewal was declined. The buzzer works for 7 more days. Fix the payment in Settings.',
+    past_due:
+      'Your plan is past due, and buzzer calls are now rejected. Fix the payment in Settings.',
+  },
+  resetMail: {
+    subject: 'Reset your Virtual Buzzer password',
+    body: (link) =>
+      `Open this link to choose a new password. It works once, for one hour.\n\n${link}\n\nIf you did not ask for it, ignore this email: your password stays the same.`,
+  },
+  window: {
+    always: () => 'Any time',
+    everyDay: () => 'Every day',
+    allDay: () => 'All day',
+    between: ({start, end}) => `${start} to ${end}`,
+    from: ({date}) => `from ${date}`,
+    until: ({date}) => `until ${date}`,
+  },
+  keyPage: {
+    languageName: 'English',
+    title: 'Virtual key',
+    validity: (when) => `Valid: ${when}`,
+    localTime: "Times are the building's local time.",
+    arm: "I'm at the door",
+    armHint: 'Tap the button when you arrive, then dial the buzzer as usual.',
+    armed: 'Now dial your buzzer code',
+    timeLeft: (minutes, time) =>
+      `The door opens by itself for up to ${minutes} min, until ${time}.`,
+    armAgain: 'I need more time',
+    closed: 'This key does not work right now',
+    opensAt: (when) => `It next works on ${when}.`,
+    unusable: 'This key cannot be used now',
+    invalid: 'This key is no longer valid',
+    askSender: 'Contact the person who sent it to you.',
+    failed: 'Something went wrong',
+    tryAgain: 'Reload this page in a moment.',
+  },
+};
+
+export {en};

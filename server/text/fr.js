@@ -1,0 +1,61 @@
+// Canadian French, model-written.
+const fr = {
+  entryNotice: {
+    ringing: () => 'Quelqu’un est à la porte.',
+    answered: ({sourceName}) => `Appel pris par ${sourceName}.`,
+    opened: ({kind, sourceName}) =>
+      kind === 'fob_entry'
+        ? `Porte ouverte avec une clé : ${sourceName}.`
+        : `Porte ouverte par un horaire : ${sourceName}.`,
+    no_answer: () => 'Appel manqué : personne n’a répondu.',
+    caller_hung_up: () => 'Appel manqué : le visiteur a raccroché.',
+    voicemail: () => 'Appel manqué : la boîte vocale a répondu.',
+    paused: () => 'Appel manqué : le renvoi est en pause.',
+    no_phones: () => 'Appel manqué : aucun téléphone à faire sonner.',
+    plan_inactive: () => 'Appel refusé : le forfait n’est pas actif.',
+    busy: () => 'Appel refusé : la ligne était occupée.',
+    failed: () => 'Un appel n’a pas pu être établi.',
+    interrupted: () => 'Un appel a été interrompu.',
+  },
+  planNotice: {
+    declined:
+      'Le renouvellement a été refusé. L’interphone fonctionne encore 7 jours. Réglez le paiement dans les réglages.',
+    past_due:
+      'Votre forfait est en souffrance et les appels sont refusés. Réglez le paiement dans les réglages.',
+  },
+  resetMail: {
+    subject: 'Réinitialisez votre mot de passe Virtual Buzzer',
+    body: (link) =>
+      `Ouvrez ce lien pour choisir un nouveau mot de passe. Il fonctionne une seule fois, pendant une heure.\n\n${link}\n\nSi vous ne l’avez pas demandé, ignorez ce courriel : votre mot de passe reste le même.`,
+  },
+  window: {
+    always: () => 'En tout temps',
+    everyDay: () => 'Tous les jours',
+    allDay: () => 'Toute la journée',
+    between: ({start, end}) => `${start} – ${end}`,
+    from: ({date}) => `à partir du ${date}`,
+    until: ({date}) => `jusqu’au ${date}`,
+  },
+  keyPage: {
+    languageName: 'Français',
+    title: 'Clé virtuelle',
+    validity: (when) => `Validité : ${when}`,
+    localTime: 'Les heures sont celles de l’immeuble.',
+    arm: 'Je suis à la porte',
+    armHint:
+      'Touchez le bouton à votre arrivée, puis composez le code à l’interphone comme d’habitude.',
+    armed: 'Composez maintenant le code à l’interphone',
+    timeLeft: (minutes, time) =>
+      `La porte s’ouvre d’elle-même pendant ${minutes} min au plus, jusqu’à ${time}.`,
+    armAgain: 'J’ai besoin de plus de temps',
+    closed: 'Cette clé ne fonctionne pas en ce moment',
+    opensAt: (when) => `Elle fonctionnera le ${when}.`,
+    unusable: 'Cette clé ne peut pas être utilisée pour le moment',
+    invalid: 'Cette clé n’est plus valide',
+    askSender: 'Communiquez avec la personne qui vous l’a envoyée.',
+    failed: 'Une erreur s’est produite',
+    tryAgain: 'Rechargez cette page dans un instant.',
+  },
+};
+
+export {fr};
