@@ -28,7 +28,6 @@ const commands = {
   allow: (addresses) => (allowed = addresses),
   setTerms: (port, terms) => streamAt(port).setTerms(terms),
   bridge: (port, other) => streamAt(port).bridge(streamAt(other)),
-  unbridge: (port) => streamAt(port).unbridge(),
   sendKey: (port, key, ms) => streamAt(port).sendKey(key, ms),
   judge: (port) => streamAt(port).judge(),
   beep: (port) => streamAt(port).beep(),

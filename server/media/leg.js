@@ -61,10 +61,6 @@ class Leg extends EventEmitter {
     this.#command('bridge', other.#port);
   }
 
-  unbridge() {
-    this.#command('unbridge');
-  }
-
   /** One press, as an RFC 4733 event or else as audio. Presses queue. */
   sendKey(key, ms) {
     this.#command('sendKey', key, ms);

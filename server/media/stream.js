@@ -54,17 +54,12 @@ class Stream {
   }
 
   bridge(other) {
-    this.unbridge();
-    other.unbridge();
+    this.#unbridge();
+    other.#unbridge();
     this.#join(other);
     other.#join(this);
     this.#heardAt = performance.now();
     this.#watchesSilence = true;
-  }
-
-  unbridge() {
-    this.#bridged?.#join(null);
-    this.#join(null);
   }
 
   sendKey(key, ms) {
@@ -81,7 +76,7 @@ class Stream {
   }
 
   close() {
-    this.unbridge();
+    this.#unbridge();
     stopPacing(this);
   }
 
@@ -90,6 +85,11 @@ class Stream {
     this.#events.tick(now);
     if (this.#judge) this.#askJudge(now);
     if (this.#watchesSilence) this.#checkSilence(now);
+  }
+
+  #unbridge() {
+    this.#bridged?.#join(null);
+    this.#join(null);
   }
 
   #join(other) {
