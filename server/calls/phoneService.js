@@ -1,7 +1,7 @@
 import {EventEmitter} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {startMedia} from '../media/media.js';
-import {localAddressToward, openTransport} from '../sip/transport.js';
+import {openTransport} from '../sip/transport.js';
 import {TrunkHosts} from '../sip/trunkHosts.js';
 import {UserAgent} from '../sip/userAgent.js';
 import {handleBuzz} from './buzz.js';
@@ -20,11 +20,9 @@ async function openNetwork({sip, rtpPorts, trunk, timings, logger}) {
   let transport;
   try {
     transport = await openTransport(sip);
-    const publicAddress =
-      sip.publicAddress ??
-      (sip.host === '0.0.0.0'
-        ? await localAddressToward(hosts.peer)
-        : sip.host);
+    // With a real trunk, 0.0.0.0 always comes with a public address.
+    const ownAddress = sip.host === '0.0.0.0' ? '127.0.0.1' : sip.host;
+    const publicAddress = sip.publicAddress ?? ownAddress;
     const media = await startMedia({
       host: sip.host,
       publicAddress,

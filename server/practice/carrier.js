@@ -9,7 +9,7 @@ class Carrier {
   /** The server's SIP address. @type {import('../sip/messages.js').Peer} */
   server;
   #lines = new Set();
-  #isStopped = false;
+  #stopped;
 
   /**
    * @param {object} options
@@ -49,10 +49,13 @@ class Carrier {
     return this.#keep(Line.placing(call, handset));
   }
 
-  async stop() {
-    this.#isStopped = true;
+  hangUpAll() {
     for (const line of this.#lines) line.hangUp();
-    await this.agent.close();
+  }
+
+  stop() {
+    this.hangUpAll();
+    return (this.#stopped ??= this.agent.close());
   }
 
   async #takeCall(call, handsetFor, onPhoneCall) {
@@ -73,7 +76,7 @@ class Carrier {
       'change',
       () => line.status === 'ended' && this.#lines.delete(line),
     );
-    if (this.#isStopped) line.hangUp();
+    if (this.#stopped) line.hangUp();
     return line;
   }
 }

@@ -44,7 +44,6 @@ async function startPracticeNetwork() {
     onError: (error) => process.emitWarning(error),
   });
   const callbox = new PracticeCallbox(carrier, onChange);
-  let stopped;
 
   return {
     ...carrier.address,
@@ -57,7 +56,7 @@ async function startPracticeNetwork() {
 
     dial(typed) {
       const number = readNumber(typed);
-      if (!number || !carrier.server || stopped) return false;
+      if (!number || !carrier.server) return false;
       callbox.dial(number);
       return true;
     },
@@ -84,7 +83,7 @@ async function startPracticeNetwork() {
 
     stop() {
       callbox.stop();
-      return (stopped ??= carrier.stop());
+      return carrier.stop();
     },
   };
 }

@@ -40,16 +40,4 @@ async function openTransport({host, port}) {
   };
 }
 
-/** Which of this machine's addresses a peer would see. Sends nothing. */
-async function localAddressToward(peer) {
-  const socket = createSocket('udp4');
-  try {
-    socket.connect(peer.port, peer.address);
-    await once(socket, 'connect');
-    return socket.address().address;
-  } finally {
-    socket.close();
-  }
-}
-
-export {localAddressToward, openTransport};
+export {openTransport};

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import {callTest, eventually, reaches} from '../support/phoneNetwork.js';
+import {askRaw} from './signalling.js';
+
+const count = (kind) =>
+  process.getActiveResourcesInfo().filter((name) => name === kind).length;
+
+// The third phone never replies, and no phone answers a CANCEL or a BYE.
+const isIgnored = (text) =>
+  text.startsWith('INVITE sip:+16042345672') ||
+  (/^(CANCEL|BYE)/.test(text) && text.includes('To: <sip:+1604'));
+
+// Alone in its file, because it counts the whole process's timers and sockets.
+// It takes 32 s, which is how long SIP waits for a peer that has gone.
+callTest(
+  'G5: peers that fall silent at any step leave no call, transaction, timer or socket',
+  {
+    phones: 3,
+    copiesOf: (text, way) => (way === 'in' && isIgnored(text) ? 0 : 1),
+  },
+  async (scene) => {
+    const {phoneService} = scene.server;
+    const before = {timers: count('Timeout'), sockets: count('UDPWrap')};
+
+    const [callbox, phone] = await scene.connect();
+    callbox.hangUp();
+    await scene.expectNothingOpen();
+    // A refusal, and then an answer, that are never acknowledged.
+    await scene.api('patch', '', {forwardingPaused: true});
+    await askRaw(scene, {});
+    await scene.armKey();
+    await askRaw(scene, {});
+
+    await eventually(() => {
+      const {trunk, ...open} = phoneService.status();
+      assert.deepEqual(
+        Object.values(open),
+        [0, 0, 0, 0, 0],
+        JSON.stringify(open),
+      );
+    }, 90_000);
+    await scene.expectLog(
+      {outcome: 'answered'},
+      {outcome: 'paused'},
+      {outcome: 'failed'},
+    );
+
+    await scene.carrier.stop();
+    await reaches(phone, 'ended');
+    await eventually(() => {
+      assert.ok(count('Timeout') <= before.timers);
+      assert.ok(count('UDPWrap') < before.sockets);
+    });
+  },
+);
