@@ -3,4 +3,7 @@ class OperatorError extends Error {
   name = 'OperatorError';
 }
 
-export {OperatorError};
+/** A setting that is wrong in itself, so that starting again cannot help. */
+class SettingError extends OperatorError {}
+
+export {OperatorError, SettingError};

@@ -1,10 +1,15 @@
 #!/usr/bin/env node
-import {Command} from 'commander';
+import {Command, CommanderError} from 'commander';
+import {backUp} from './commands/backup.js';
+import {copyToPostgres} from './commands/copyToPostgres.js';
 import {importNumbers, listNumbers} from './commands/numbers.js';
 import {serve} from './commands/serve.js';
-import {OperatorError} from './OperatorError.js';
+import {OperatorError, SettingError} from './OperatorError.js';
 import {readSettings} from './settings.js';
 import {version} from './version.js';
+
+const FAILED = 1;
+const MISUSED = 2;
 
 const withSettings =
   (command) =>
@@ -12,10 +17,16 @@ const withSettings =
     command(readSettings(process.env), ...args);
 
 const program = new Command('virtual-buzzer')
-  .description(
-    'Cloud phone numbers for apartment buzzers. Settings are BUZZER_ environment variables.',
+  .description('Cloud phone numbers for apartment buzzers.')
+  .version(version)
+  .showHelpAfterError('Run virtual-buzzer --help for the commands.')
+  .addHelpText(
+    'after',
+    `
+Settings are BUZZER_ environment variables, listed in docs/operations.md.
+Exit codes: 0 done, ${FAILED} failed, ${MISUSED} a wrong command or setting.`,
   )
-  .version(version);
+  .exitOverride();
 
 program
   .command('serve')
@@ -38,9 +49,25 @@ numbers
   .description('print the pool as CSV')
   .action(withSettings(listNumbers));
 
+program
+  .command('backup')
+  .argument('<file>', 'where to write the copy; it must not exist yet')
+  .description('copy the SQLite database, even while it is in use')
+  .action(withSettings(backUp));
+
+program
+  .command('copy-to-postgres')
+  .argument('<file>', 'the SQLite database of a stopped server')
+  .description('fill the empty PostgreSQL database that BUZZER_DATABASE names')
+  .action(withSettings(copyToPostgres));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
-  process.exitCode = 1;
+  if (error instanceof CommanderError) {
+    process.exitCode = error.exitCode && MISUSED;
+  } else {
+    console.error(error instanceof OperatorError ? error.message : error);
+    process.exitCode = error instanceof SettingError ? MISUSED : FAILED;
+  }
 }

@@ -2,7 +2,8 @@ import {isIP} from 'node:net';
 import {fileURLToPath} from 'node:url';
 import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
-import {OperatorError} from './OperatorError.js';
+import {isPostgresUrl} from './db/postgres.js';
+import {SettingError} from './OperatorError.js';
 
 const text = v.string();
 const matching = (pattern, expected) =>
@@ -79,6 +80,15 @@ const trunkAddress = v.pipe(
   v.check((trunk) => trunk.port > 0 && trunk.port <= 65535, TRUNK),
 );
 
+const database = v.pipe(
+  text,
+  v.check(
+    (value) =>
+      isPostgresUrl(value) ? URL.canParse(value) : !value.includes('://'),
+    'a file, :memory: or a postgres:// URL with any symbols in its password percent-encoded',
+  ),
+);
+
 const cents = v.pipe(
   matching(/^\d{1,6}(\.\d{1,2})?$/, 'a price like 4.99'),
   v.transform((price) => Math.round(price * 100)),
@@ -93,13 +103,7 @@ const environment = v.object({
     text,
     fileURLToPath(new URL('../web/dist', import.meta.url)),
   ),
-  BUZZER_DATABASE: v.optional(
-    matching(
-      /^(postgres(ql)?:\/\/|(?!\w+:\/\/))/,
-      'a file, :memory: or a postgres:// URL',
-    ),
-    './data/buzzer.sqlite',
-  ),
+  BUZZER_DATABASE: v.optional(database, './data/buzzer.sqlite'),
   BUZZER_SIP_HOST: v.optional(ipv4, '127.0.0.1'),
   BUZZER_SIP_PORT: v.optional(port, '5060'),
   BUZZER_SIP_PUBLIC_ADDRESS: v.optional(ipv4),
@@ -130,6 +134,8 @@ const environment = v.object({
   BUZZER_MAIL_FROM: v.optional(matching(/^.+@.+$/, 'an email address')),
   BUZZER_PUSH_SENDER: v.optional(text),
   BUZZER_SENTRY_DSN: v.optional(url(['http:', 'https:'], 'a Sentry DSN')),
+  BUZZER_METRICS_HOST: v.optional(text, '127.0.0.1'),
+  BUZZER_METRICS_PORT: v.optional(port),
   BUZZER_LOG_LEVEL: v.optional(
     oneOf('debug', 'info', 'warn', 'error', 'silent'),
     'info',
@@ -178,7 +184,7 @@ function checkEnvironment(env) {
     ? issues.map((issue) => `${issue.path[0].key} must be ${issue.message}.`)
     : findMissing(output);
   if (faults.length > 0) {
-    throw new OperatorError(faults.join('\n'));
+    throw new SettingError(faults.join('\n'));
   }
   return output;
 }
@@ -228,8 +234,14 @@ function readSettings(env) {
     mail: {smtpUrl: values.BUZZER_SMTP_URL, from: values.BUZZER_MAIL_FROM},
     pushSender: values.BUZZER_PUSH_SENDER,
     sentryDsn: values.BUZZER_SENTRY_DSN ?? null,
+    metrics:
+      values.BUZZER_METRICS_PORT === undefined
+        ? undefined
+        : {host: values.BUZZER_METRICS_HOST, port: values.BUZZER_METRICS_PORT},
     logLevel: values.BUZZER_LOG_LEVEL,
   };
 }
 
-export {readSettings};
+const settingNames = Object.keys(environment.entries);
+
+export {readSettings, settingNames};

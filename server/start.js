@@ -1,8 +1,10 @@
 import {Cron} from 'croner';
 import {startPhoneService} from './calls/phoneService.js';
-import {createBus} from './db/bus.js';
-import {openDatabase} from './db/database.js';
+import {startBus} from './db/bus.js';
+import {connect, isPostgres, openDatabase} from './db/database.js';
 import {createHttpApp} from './http/app.js';
+import {createMetricsApp} from './metrics.js';
+import {OperatorError} from './OperatorError.js';
 import {loadBillingModule} from './outbound/billingModule.js';
 import {createMailer} from './outbound/mail.js';
 import {startPushSender} from './outbound/pushSender.js';
@@ -10,6 +12,7 @@ import {startPracticeNetwork} from './practice/network.js';
 import {practiceRoutes} from './practice/routes.js';
 import {createServices} from './services/index.js';
 import {createLocalStore} from './services/localStore.js';
+import {Refusal} from './services/Refusal.js';
 
 const practiceTrunk = ({host, port}) => ({
   host,
@@ -19,30 +22,56 @@ const practiceTrunk = ({host, port}) => ({
   prefix: '',
 });
 
-async function startParts(settings, {logger, print, timings}, onStop) {
-  const db = await openDatabase(settings.database);
+const listenFaults = {
+  EADDRINUSE: 'another program has that port',
+  EADDRNOTAVAIL: 'this machine has no such address',
+  EACCES: 'this user may not open that port',
+};
+
+/** Gives a handler that names the settings behind a failure to listen. */
+const blameAddress =
+  (part, {host, port}) =>
+  (error) => {
+    const fault = listenFaults[error.code] ?? error.message;
+    throw error.syscall
+      ? new OperatorError(
+          `${part} cannot listen on ${host}:${port}: ${fault}. Check BUZZER_${part}_HOST and BUZZER_${part}_PORT.`,
+        )
+      : error;
+  };
+
+async function startServices({settings, logger, print, onStop}, publicUrl) {
+  const db = await openDatabase(settings.database, logger);
   onStop(() => db.destroy());
+  // Calls get connections of their own, so that no rush of requests can keep them waiting.
+  const callsDb = isPostgres(db) ? connect(settings.database, logger) : db;
+  onStop(() => callsDb.destroy());
+  const bus = await startBus(settings.database, logger);
+  onStop(bus.stop);
 
   const pushSender =
     settings.pushSender && (await startPushSender(settings.pushSender, logger));
   onStop(() => pushSender?.stop());
 
-  let url;
   const services = createServices({
     db,
+    callsDb,
+    bus,
     settings,
     logger,
     pushSender,
-    bus: createBus(),
+    publicUrl,
     billing:
       settings.billing === 'local'
         ? createLocalStore(db)
         : await loadBillingModule(settings.billing, logger),
     sendMail: await createMailer(settings, print),
-    publicUrl: () => settings.publicUrl ?? url,
   });
   onStop(services.buzzes.flush);
+  return {db, services};
+}
 
+async function startPhones({settings, logger, timings, onStop}, services) {
   const practice = settings.trunk ? null : await startPracticeNetwork();
   onStop(() => practice?.stop());
 
@@ -53,28 +82,30 @@ async function startParts(settings, {logger, print, timings}, onStop) {
     services,
     logger,
     timings,
+  }).catch((error) => {
+    if (error.syscall === 'getaddrinfo') {
+      throw new OperatorError(
+        `The host in BUZZER_TRUNK was not found: ${error.message}`,
+      );
+    }
+    blameAddress('SIP', settings.sip)(error);
   });
   onStop(phoneService.stop);
   practice?.connect(phoneService.address);
+  return {practice, phoneService};
+}
 
-  const app = await createHttpApp({
-    settings,
-    services,
-    logger,
-    ringPhone: phoneService.ringPhone,
-    checkHealth: services.checkDatabase,
-  });
+function listen({onStop}, app, part, {host, port}) {
   onStop(() => app.close());
-  if (practice) {
-    await app.register(practiceRoutes, {
-      practice,
-      publicUrl: settings.publicUrl,
-    });
-  }
-  url = await app.listen({host: settings.http.host, port: settings.http.port});
+  return app.listen({host, port}).catch(blameAddress(part, {host, port}));
+}
 
-  // Only once the ports are ours: a second start by mistake must not touch the first one's calls.
-  await services.interruptedCalls.closeAll();
+async function startJobs({onStop}, {db, services}) {
+  if (isPostgres(db)) {
+    onStop(services.interruptedCalls.watch());
+  } else {
+    await services.interruptedCalls.closeEarlier();
+  }
 
   let running;
   const minuteJobs = new Cron(
@@ -86,28 +117,65 @@ async function startParts(settings, {logger, print, timings}, onStop) {
     minuteJobs.stop();
     return running;
   });
+}
 
-  return {url, db, services, practice, phoneService};
+async function startParts(context) {
+  const {settings, logger} = context;
+  const {publicUrl} = settings;
+  let isDraining = false;
+
+  const {db, services} = await startServices(context, () => publicUrl ?? url);
+  const {practice, phoneService} = await startPhones(context, services);
+
+  const app = await createHttpApp({
+    settings,
+    services,
+    logger,
+    ringPhone: phoneService.ringPhone,
+    checkHealth: () =>
+      isDraining
+        ? Promise.reject(new Refusal('unavailable'))
+        : services.checkDatabase(),
+  });
+  if (practice) {
+    await app.register(practiceRoutes, {practice, publicUrl});
+  }
+  const url = await listen(context, app, 'HTTP', settings.http);
+
+  const metricsApp =
+    settings.metrics && createMetricsApp({phoneService, services});
+  const metricsUrl =
+    metricsApp &&
+    (await listen(context, metricsApp, 'METRICS', settings.metrics));
+
+  // Only once the ports are ours: a second start by mistake must not touch the first one's calls.
+  await startJobs(context, {db, services});
+
+  function drain() {
+    isDraining = true;
+    return phoneService.drain();
+  }
+
+  return {url, metricsUrl, db, services, practice, phoneService, drain};
 }
 
 /**
- * Wires the parts together and starts them. `stop` ends them in the opposite order.
+ * Wires the parts together and starts them. `drain` refuses new calls and waits for the live ones
+ * to end, and `stop` ends the parts in the opposite order.
  * @param {{logger: object, print: (text: string) => void, timings?: object}} options
  */
 async function startServer(settings, options) {
   const stops = [];
-  async function stop() {
-    while (stops.length > 0) {
-      await stops.pop()();
+  let stopping;
+  async function stopParts() {
+    for (const stopPart of stops) {
+      await stopPart();
     }
   }
+  const stop = () => (stopping ??= stopParts());
+  const onStop = (stopPart) => stops.unshift(stopPart);
   try {
-    return {
-      ...(await startParts(settings, options, (stopPart) =>
-        stops.push(stopPart),
-      )),
-      stop,
-    };
+    return {...(await startParts({...options, settings, onStop})), stop};
   } catch (error) {
     await stop();
     throw error;

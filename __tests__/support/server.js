@@ -1,8 +1,5 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 import {openDatabase} from '../../server/db/database.js';
@@ -10,14 +7,9 @@ import {createLogger} from '../../server/logger.js';
 import {addToPool} from '../../server/services/numberPool.js';
 import {readSettings} from '../../server/settings.js';
 import {startServer} from '../../server/start.js';
+import {freshDatabase, scratchFolder} from './databases.js';
 
 const cliPath = fileURLToPath(new URL('../../server/cli.js', import.meta.url));
-
-const scratchRoot = mkdtempSync(join(tmpdir(), 'buzzer-'));
-process.on('exit', () => rmSync(scratchRoot, {recursive: true, force: true}));
-
-/** A new folder, removed when the test process ends. */
-const scratchFolder = () => mkdtempSync(join(scratchRoot, 'test-'));
 
 /** With a trunk set, fictional numbers are not offered, so the pool gets some in area code 416. */
 async function stockPool(location) {
@@ -40,8 +32,8 @@ async function testEnvironment(env) {
       BUZZER_BILLING: 'local',
       BUZZER_PUBLIC_URL: 'https://buzzer.example.com',
     }),
-    BUZZER_DATABASE: join(scratchFolder(), 'buzzer.sqlite'),
     ...env,
+    BUZZER_DATABASE: env.BUZZER_DATABASE ?? (await freshDatabase()),
   };
   if (env.BUZZER_TRUNK && !env.BUZZER_DATABASE) {
     await stockPool(filled.BUZZER_DATABASE);
@@ -130,6 +122,7 @@ export {
   scratchFolder,
   spawnServer,
   startTestServer,
+  stockPool,
   travelBack,
   travelTo,
   until,

@@ -10,7 +10,7 @@ import {
 import {problemMessages} from '../../rules/problems.js';
 import {regionOfAreaCode} from '../../rules/regions.js';
 import {now, toIso} from '../clock.js';
-import {openDatabase} from '../db/database.js';
+import {withDatabase} from '../db/database.js';
 import {OperatorError} from '../OperatorError.js';
 import {addToPool, readPool} from '../services/numberPool.js';
 import {openNumberFile} from './numberFile.js';
@@ -79,20 +79,11 @@ async function importBatch(db, rows, totals) {
   console.log(report.join('\n'));
 }
 
-async function withDatabase(settings, work) {
-  const db = await openDatabase(settings.database);
-  try {
-    await work(db);
-  } finally {
-    await db.destroy();
-  }
-}
-
 async function importNumbers(settings, file) {
   const readRows = await openNumberFile(file);
   const total = await countRows(readRows);
   const totals = {added: 0, known: 0, skipped: 0};
-  await withDatabase(settings, async (db) => {
+  await withDatabase(settings.database, async (db) => {
     let batch = [];
     let done = 0;
     for await (const row of readRows()) {
@@ -121,7 +112,7 @@ async function* poolAsCsv(db) {
 }
 
 const listNumbers = (settings) =>
-  withDatabase(settings, (db) =>
+  withDatabase(settings.database, (db) =>
     pipeline(Readable.from(poolAsCsv(db)), process.stdout, {end: false}),
   );
 

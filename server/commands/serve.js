@@ -1,27 +1,57 @@
 import {createLogger} from '../logger.js';
+import {settingNames} from '../settings.js';
 import {startServer} from '../start.js';
 
-function describe({url, practice, phoneService: {address}}, settings) {
+function describe({url, metricsUrl, practice, phoneService}, settings) {
   const site = settings.publicUrl ?? url;
+  const {host, port} = phoneService.address;
   return [
     'Virtual Buzzer is running.',
     `  App       ${site}/app/`,
     practice &&
       `  Practice  ${site}/practice  (a callbox and phones, with no carrier)`,
+    metricsUrl && `  Metrics   ${metricsUrl}/metrics`,
     `  HTTP      ${url}`,
-    `  SIP       udp://${address.host}:${address.port}`,
+    `  SIP       udp://${host}:${port}`,
   ]
     .filter(Boolean)
     .join('\n');
 }
 
-async function serve(settings) {
-  const server = await startServer(settings, {
-    logger: createLogger(settings.logLevel),
-    print: console.log,
+function warnOfTypos(logger) {
+  const names = Object.keys(process.env).filter(
+    (name) => name.startsWith('BUZZER_') && !settingNames.includes(name),
+  );
+  if (names.length > 0) {
+    logger.warn({names}, 'these are not settings of the server');
+  }
+}
+
+function handleSignals(server, logger) {
+  // An operator's billing module may keep timers or sockets of its own open.
+  const stop = () => server.stop().then(() => process.exit());
+  process.once('SIGINT', stop);
+  process.on('SIGTERM', () => {
+    const {calls} = server.phoneService.status();
+    logger.info({calls}, 'taking no new calls, and stopping when these end');
+    server.drain().then(stop);
   });
-  process.once('SIGINT', server.stop);
-  process.once('SIGTERM', () => server.phoneService.drain().then(server.stop));
+}
+
+async function serve(settings) {
+  const logger = createLogger(settings.logLevel);
+  // A log that cannot be written, as on a full disk, must not keep doors shut.
+  process.stdout.on('error', () => {});
+  process.stderr.on('error', () => {});
+  // Node's own report would print the error unscrubbed.
+  process.on('uncaughtException', (err) => {
+    logger.fatal({err}, 'the server crashed');
+    process.exit(1);
+  });
+  warnOfTypos(logger);
+
+  const server = await startServer(settings, {logger, print: console.log});
+  handleSignals(server, logger);
   console.log(describe(server, settings));
 }
 

@@ -1,29 +1,94 @@
+import {closeSync, mkdirSync, openSync} from 'node:fs';
+import {dirname} from 'node:path';
 import knex from 'knex';
+import {OperatorError} from '../OperatorError.js';
 import {migrate} from './migrate.js';
-import {postgresConfig} from './postgres.js';
+import {
+  isPostgresUrl,
+  maintenanceTransaction,
+  postgresConfig,
+} from './postgres.js';
 import {sqliteConfig} from './sqlite.js';
 
 const isPostgres = (db) => db.client.dialect === 'postgresql';
 
-/** Connects to an SQLite file, `:memory:` or a postgres:// URL, and brings its format up to date. */
-async function openDatabase(location) {
-  const db = knex({
-    ...(/^postgres(ql)?:\/\//.test(location)
-      ? postgresConfig(location)
-      : sqliteConfig(location)),
+/** Knex would print to the console. What it says also reaches the caller as an error. */
+function knexLog(logger) {
+  const note = (err) => logger?.debug({err}, 'the database driver reports');
+  return {warn: note, error: note, deprecate: note, debug: note};
+}
+
+/** A pool of connections, which opens them as they are needed. */
+const connect = (location, logger) =>
+  knex({
+    ...(isPostgresUrl(location) ? postgresConfig : sqliteConfig)(location),
     // Bound values are phone numbers and tokens, which must stay out of error messages.
     compileSqlOnError: false,
+    log: knexLog(logger),
   });
+
+/** SQLite would let everyone read a new file. Its -wal and -shm files take this one's mode. */
+function createPrivateFile(path) {
+  mkdirSync(dirname(path), {recursive: true, mode: 0o700});
+  closeSync(openSync(path, 'wx', 0o600));
+}
+
+function ensureFile(path) {
   try {
-    await migrate(db);
+    createPrivateFile(path);
   } catch (error) {
-    await db.destroy();
-    throw error;
+    if (error.code !== 'EEXIST') {
+      throw error;
+    }
   }
-  return db;
+}
+
+/** A URL may hold a password, so only its host and database are shown. */
+function describe(location) {
+  const url = isPostgresUrl(location) && URL.parse(location);
+  return url ? `${url.host}${url.pathname}` : location;
+}
+
+/** Connects to an SQLite file, `:memory:` or a postgres:// URL, and brings its format up to date. */
+async function openDatabase(location, logger) {
+  let db;
+  try {
+    if (!isPostgresUrl(location) && location !== ':memory:') {
+      ensureFile(location);
+    }
+    db = connect(location, logger);
+    await migrate(db, (work) =>
+      isPostgres(db) ? maintenanceTransaction(db, work) : db.transaction(work),
+    );
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    throw error instanceof OperatorError
+      ? error
+      : new OperatorError(
+          `The database ${describe(location)} cannot be opened: ${error.message || error.code}\nCheck BUZZER_DATABASE.`,
+        );
+  }
+}
+
+/** Runs a command's work on the database, and closes it. */
+async function withDatabase(location, work) {
+  const db = await openDatabase(location);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
 }
 
 const isDuplicate = (error) =>
   ['23505', 'SQLITE_CONSTRAINT_UNIQUE'].includes(error.code);
 
-export {isDuplicate, isPostgres, openDatabase};
+export {
+  connect,
+  createPrivateFile,
+  isDuplicate,
+  isPostgres,
+  openDatabase,
+  withDatabase,
+};

@@ -1,3 +1,4 @@
+import {OperatorError} from '../OperatorError.js';
 import * as firstRelease from './migrations/001-first-release.js';
 
 /** In order. A released migration is never edited: add the next one here. */
@@ -9,6 +10,32 @@ const migrationSource = {
   getMigration: async (name) => migrations[name],
 };
 
-const migrate = (db) => db.migrate.latest({migrationSource});
+/** Knex's record of the migrations that have run. */
+const MIGRATIONS_TABLE = 'knex_migrations';
 
-export {migrate};
+/** Only reads, and throws if a newer release has changed the format. */
+async function isUpToDate(db) {
+  const done = (await db.schema.hasTable(MIGRATIONS_TABLE))
+    ? await db(MIGRATIONS_TABLE).pluck('name')
+    : [];
+  const unknown = done.filter((name) => !Object.hasOwn(migrations, name));
+  if (unknown.length > 0) {
+    throw new OperatorError(
+      `The database comes from a newer release of Virtual Buzzer: it has the migration ${unknown[0]}. Install that release, or restore an older backup.`,
+    );
+  }
+  return done.length === Object.keys(migrations).length;
+}
+
+/**
+ * Knex's own lock makes a second server fail rather than wait, so all of it runs in a
+ * transaction that only one server has at a time.
+ * @param {(work: (trx: object) => Promise<any>) => Promise<any>} exclusively
+ */
+async function migrate(db, exclusively) {
+  if (!(await isUpToDate(db))) {
+    await exclusively((trx) => trx.migrate.latest({migrationSource}));
+  }
+}
+
+export {migrate, MIGRATIONS_TABLE};

@@ -29,6 +29,8 @@ async function eventSocket(app, {services: {sessions, subscribe}}) {
         if (message.sessionId === sessionId) {
           socket.close(UNAUTHORIZED);
         }
+      } else if (message.type === 'gap') {
+        socket.close(TRY_AGAIN);
       } else if (socket.bufferedAmount > MAX_UNSENT_BYTES) {
         socket.terminate(); // the app catches up when it reconnects
       } else {

@@ -23,6 +23,8 @@ function createBuzzes(context) {
   const unitNews = unitChanges(context, 'unit');
   const phoneNews = unitChanges(context, 'phones');
   const unsaved = new Set();
+  /** The ids of live entries, until their end is stored. */
+  const held = new Set();
   let stopping = false;
 
   function announce(unit, row, isNewOutcome) {
@@ -90,6 +92,9 @@ function createBuzzes(context) {
     });
     if (admitted?.entry) {
       const {unit, row} = admitted.entry;
+      if (row.liveOn) {
+        held.add(row.id);
+      }
       // The phones ring first.
       setImmediate(() => {
         announce(unit, row, true);
@@ -150,6 +155,9 @@ function createBuzzes(context) {
             after.answeredBy !== before.answeredBy;
           announce(entry.unit, after, isNews);
         }
+        if (ended) {
+          held.delete(entry.id);
+        }
       }),
     );
     return entry.saved;
@@ -182,7 +190,7 @@ function createBuzzes(context) {
     await Promise.all(unsaved);
   }
 
-  return {admit, flush, notePhoneResult, update};
+  return {admit, flush, holds: (id) => held.has(id), notePhoneResult, update};
 }
 
 export {createBuzzes};

@@ -2,11 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {now} from '../clock.js';
 import {createAccounts} from './accounts.js';
 import {createBuzzes} from './buzzes.js';
+import {createHeartbeat} from './heartbeat.js';
 import {createInterruptedCalls} from './interruptedCalls.js';
 import {createKeyLinks} from './keyLinks.js';
 import {createKeys} from './keys.js';
 import {createLog} from './log.js';
 import {createNotifications} from './notifications.js';
+import {countFreeNumbers} from './numberPool.js';
 import {createNumbers} from './numbers.js';
 import {createPasswordResets} from './passwordResets.js';
 import {createPhones} from './phones.js';
@@ -16,6 +18,9 @@ import {createSchedules} from './schedules.js';
 import {createSessions} from './sessions.js';
 import {createUnits} from './units.js';
 import {createUnitViews} from './unitViews.js';
+
+const forCalls = (create) => (context) =>
+  create({...context, db: context.callsDb});
 
 /** In order: each may use those above it. */
 const factories = {
@@ -33,14 +38,21 @@ const factories = {
   accounts: createAccounts,
   passwordResets: createPasswordResets,
   log: createLog,
-  buzzes: createBuzzes,
-  interruptedCalls: createInterruptedCalls,
+  buzzes: forCalls(createBuzzes),
+  heartbeat: forCalls(createHeartbeat),
+  interruptedCalls: forCalls(createInterruptedCalls),
 };
 
-const expiringTables = ['passwordResets', 'rateCounters', 'createResults'];
+const expiringTables = [
+  'passwordResets',
+  'rateCounters',
+  'createResults',
+  'servers',
+];
 
 /**
  * @param {object} parts
+ * @param {object} parts.callsDb the same database as `db`, through the connections kept for calls
  * @param {() => string} parts.publicUrl a function, as a port of 0 is known only once HTTP listens
  */
 function createServices(parts) {
@@ -78,7 +90,8 @@ function createServices(parts) {
     ...services,
     localStore: billing.source === 'local' ? billing : null,
     subscribe: bus.subscribe,
-    checkDatabase: () => db('users').first('id'),
+    checkDatabase: services.heartbeat.checkDatabase,
+    countFreeNumbers: () => countFreeNumbers(db),
     runMinuteJobs,
   };
 }

@@ -1,4 +1,5 @@
 import {areaCodeOf, isFictional} from '../../rules/phoneNumbers.js';
+import {now} from '../clock.js';
 
 /**
  * Adds numbers to the pool, and leaves those that it has as they are.
@@ -37,4 +38,13 @@ async function* readPool(db) {
   } while (page.length === PAGE);
 }
 
-export {addToPool, readPool};
+/** `{areaCode, free}` for each area code of the operator's own numbers. */
+const countFreeNumbers = (db) =>
+  db('numbers')
+    .where({fictional: false})
+    .groupBy('areaCode')
+    .select('areaCode', {
+      free: db.raw('count(*) filter (where ?? <= ?)', ['freeFrom', now()]),
+    });
+
+export {addToPool, countFreeNumbers, readPool};

@@ -175,9 +175,16 @@ const unitTables = (schema, db) =>
       });
     });
 
+const serverTables = (schema) =>
+  schema.createTable('servers', (table) => {
+    table.text('id').primary();
+    table.bigInteger('expiresAt').notNullable(); // moves with each heartbeat
+  });
+
 async function up(db) {
   await accountTables(db.schema);
   await unitTables(db.schema, db);
+  await serverTables(db.schema);
 }
 
 function down() {
