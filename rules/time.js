@@ -56,6 +56,10 @@ function instantOf(date, time, timeZone) {
       );
 }
 
+/** When the zone's clocks next change, or Infinity. */
+const nextClockChange = (instant, timeZone) =>
+  moment.tz.zone(timeZone).untils.find((change) => change > instant);
+
 const isDate = (text) => moment.utc(text, 'YYYY-MM-DD', true).isValid();
 const addDays = (date, days) =>
   new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
@@ -101,6 +105,7 @@ export {
   isDate,
   isTimeZone,
   languages,
+  nextClockChange,
   wallClock,
   weekdayNames,
   weekdayOf,

@@ -3,6 +3,7 @@ import {
   MINUTE,
   addDays,
   instantOf,
+  nextClockChange,
   wallClock,
   weekdayOf,
 } from './time.js';
@@ -81,7 +82,7 @@ function nextOpening(window, timeZone, now) {
     return start > now ? start : null;
   }
   const today = wallClock(now, timeZone).date;
-  // Two weeks, as a clock change can swallow one whole window or bring one round twice.
+  // Two weeks, as a clock change can swallow one whole window or turn back into one.
   const opening = daysFrom(
     window.startDate > today ? window.startDate : today,
     1,
@@ -90,7 +91,12 @@ function nextOpening(window, timeZone, now) {
     .filter((date) => startsOn(window, date))
     .map((date) => instantOf(date, window.startTime, timeZone))
     .flatMap((start) => [start, lastShowing(start, timeZone)])
-    .find((start) => start > now && isOpenAt(window, timeZone, start));
+    .concat(nextClockChange(now, timeZone))
+    .sort((a, b) => a - b)
+    .find(
+      (start) =>
+        start > now && start < Infinity && isOpenAt(window, timeZone, start),
+    );
   return opening ?? null;
 }
 

@@ -7,7 +7,7 @@ import {OperatorError} from '../OperatorError.js';
 const ROWS_SAMPLED = 200;
 const DELIMITERS = [',', ';', '\t', '|'];
 const NUMBER_HEADING =
-  /^((tele)?phone(number)?|tel|numbers?|did(number)?|tn|e164|msisdn|numero(detelephone)?)$/;
+  /^((tele)?phone(number)?|tel|numbers?|did(number)?|tn|e164|msisdn|nume?ro(dete?le?phone)?)$/;
 const PROVIDER_ID_HEADING = /^(provider|(phone)?number)?s?id$/;
 
 /** Spreadsheets keep a number as text with ="..." or an apostrophe, and otherwise may add decimals. */

@@ -66,6 +66,7 @@ async function createHttpApp(parts) {
     bodyLimit: limits.bodyBytes,
     requestTimeout: 30 * SECOND,
     trustProxy: settings.http.trustedProxies,
+    routerOptions: {maxParamLength: 2048},
     frameworkErrors: replyWithError,
   });
   readBodies(app);

@@ -13,7 +13,10 @@ parentPort.on('message', async (push) => {
     await pTimeout(Promise.resolve(send(push)), {milliseconds: TIMEOUT_MS});
     parentPort.postMessage({finished: 1});
   } catch (error) {
-    parentPort.postMessage({finished: 1, err: {message: String(error)}});
+    parentPort.postMessage({
+      finished: 1,
+      err: {message: String(error).replaceAll(push.pushToken, '[hidden]')},
+    });
   }
 });
 parentPort.postMessage({finished: 0});

@@ -30,6 +30,23 @@ const planOf = ({planId, planInterval, paidUntil}, {billingCustomerId}) => ({
 const receiptOf = (query, {planSource, planId}) =>
   query('receipts').where({planSource, planId});
 
+/** Marks the receipt as used. An account's first one, from this store, starts the refund promise. */
+async function claimReceipt(trx, {planSource, planId}, userId) {
+  if (!(await trx('receipts').where({userId, planSource}).first('planId'))) {
+    await trx('users')
+      .where({id: userId})
+      .update({
+        firstPlanId: planId,
+        firstPlanStartedAt: now(),
+        refundedAt: null,
+      });
+  }
+  await trx('receipts')
+    .insert({planSource, planId, userId, state: 'used'})
+    .onConflict(['planSource', 'planId'])
+    .merge(['state']);
+}
+
 /** What an owner does to a unit's plan. Billing is always told first, so a failure there changes nothing here. */
 function createPlans(context) {
   const {db, billing, unitViews, settings} = context;
@@ -105,19 +122,7 @@ function createPlans(context) {
         unit,
         account,
         {...plan, ...paidUp(plan.paidUntil), firstPlanStartedAt},
-        async (trx) => {
-          await (receipt
-            ? receiptOf(trx, plan).update({state: 'used'})
-            : trx('receipts').insert({
-                planSource,
-                planId,
-                userId: user.id,
-                state: 'used',
-              }));
-          await trx('users')
-            .where({id: user.id, firstPlanId: null})
-            .update({firstPlanId: planId, firstPlanStartedAt: now()});
-        },
+        (trx) => claimReceipt(trx, plan, user.id),
       );
     });
 

@@ -10,6 +10,7 @@ import {countRows, unitChanges} from './unitChanges.js';
 
 const placeFields = ['country', 'region', 'areaCode'];
 
+/** Checks a move, and gives the new time zone if the move brings one. */
 function changedPlace(unit, changes) {
   if (
     placeFields.every(
@@ -20,7 +21,10 @@ function changedPlace(unit, changes) {
   }
   refuseUnless(!unit.phoneNumber, 'region_locked', 'region');
   const place = parseOrRefuse(newUnitSchema, {...unit, ...changes});
-  return {timeZone: changes.timeZone ?? defaultTimeZone(place)};
+  const timeZone = defaultTimeZone(place);
+  return changes.timeZone || timeZone === defaultTimeZone(unit)
+    ? {}
+    : {timeZone};
 }
 
 function createUnits(context) {

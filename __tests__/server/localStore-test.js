@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import {after, afterEach, test} from 'node:test';
+import {DAY} from '../../rules/time.js';
+import {
+  addUnit,
+  assertRefused,
+  bodyOf,
+  buyPlan,
+  signUp,
+} from '../support/client.js';
+import {startTestServer, travelBack, travelTo} from '../support/server.js';
+
+const server = await startTestServer({
+  BUZZER_PRICE_MONTH: '4.10',
+  BUZZER_CURRENCY: 'USD',
+});
+after(server.stop);
+afterEach(travelBack);
+
+const pay = (account, unit, receiptToken) =>
+  account.post(`/units/${unit.id}/plan`, {receiptToken});
+const restore = (account) => bodyOf(account.get('/local-store/purchases'));
+const unpaidUnit = (account) => addUnit(account, {plan: false});
+
+test('prices come from the settings', async () => {
+  const {items} = await bodyOf((await signUp(server)).get('/plans'));
+  assert.deepEqual(items[0], {
+    planInterval: 'month',
+    amount: 410,
+    currency: 'USD',
+  });
+});
+
+test('a verified receipt starts the plan, and sending it again changes nothing', async () => {
+  const account = await signUp(server);
+  const unit = await unpaidUnit(account);
+  assert.equal(unit.planStatus, 'pending');
+  const receipt = await buyPlan(account, 'year');
+  const [first, second] = await Promise.all(
+    [1, 2].map(() => bodyOf(pay(account, unit, receipt))),
+  );
+  assert.deepEqual(
+    [first.planStatus, first.planInterval, first.refundEligible],
+    ['active', 'year', true],
+  );
+  assert.deepEqual(second, first);
+
+  await account.delete(`/units/${unit.id}/plan`);
+  assert.equal(
+    (await bodyOf(pay(account, unit, receipt))).planStatus,
+    'canceled',
+  );
+});
+
+test("the client cannot set a plan's status itself", async () => {
+  const account = await signUp(server);
+  const unit = await addUnit(account, {
+    plan: false,
+    planStatus: 'active',
+    phoneNumber: '+14165550199',
+  });
+  assert.deepEqual([unit.planStatus, unit.phoneNumber], ['pending', null]);
+});
+
+test("forged receipts and other people's are refused", async () => {
+  const account = await signUp(server);
+  const unit = await unpaidUnit(account);
+  await assertRefused(
+    pay(account, unit, 'made-up'),
+    422,
+    'receipt_invalid',
+    'receiptToken',
+  );
+  await assertRefused(
+    pay(account, unit, await buyPlan(await signUp(server))),
+    422,
+    'receipt_invalid',
+  );
+});
+
+test('a receipt pays for one unit, even when sent for several at once', async () => {
+  const account = await signUp(server);
+  const units = await Promise.all([1, 2, 3].map(() => unpaidUnit(account)));
+  const receipt = await buyPlan(account);
+  const replies = await Promise.all(
+    units.map((unit) => pay(account, unit, receipt)),
+  );
+  assert.deepEqual(
+    replies.map(({body}) => body.planStatus ?? body.error.code).sort(),
+    ['active', 'receipt_used', 'receipt_used'],
+  );
+});
+
+test('a double tap or a retry buys once, and the same key with another body is refused', async () => {
+  const account = await signUp(server);
+  const buy = (planInterval) =>
+    account.post(
+      '/local-store/purchases',
+      {planInterval},
+      {'idempotency-key': 'tap'},
+    );
+  const [first, second] = await Promise.all([buy('month'), buy('month')]);
+  assert.deepEqual(second, first);
+  await assertRefused(buy('year'), 409, 'idempotency_conflict');
+  assert.equal(
+    (await server.db('localPurchases').where({userId: account.user.id})).length,
+    1,
+  );
+});
+
+test('a purchase can be restored until a unit has it', async () => {
+  const account = await signUp(server);
+  const paid = await addUnit(account);
+  assert.equal((await restore(account)).status, 'none');
+  const receipt = await buyPlan(account);
+  await assertRefused(pay(account, paid, receipt), 409, 'plan_active');
+  assert.deepEqual(await restore(account), {
+    status: 'approved',
+    receiptToken: receipt,
+    planInterval: 'month',
+  });
+  await bodyOf(pay(account, await unpaidUnit(account), receipt));
+  assert.equal((await restore(account)).status, 'none');
+});
+
+test("a deleted unit's receipt is free again only if it never had a number", async () => {
+  const account = await signUp(server);
+  const used = await addUnit(account);
+  await bodyOf(
+    account.delete(`/units/${used.id}/number`, {confirm: used.phoneNumber}),
+  );
+  await bodyOf(account.delete(`/units/${used.id}`));
+  assert.equal((await restore(account)).status, 'none');
+
+  const unfinished = await addUnit(account, {number: false});
+  await bodyOf(account.delete(`/units/${unfinished.id}`));
+  const {receiptToken} = await restore(account);
+  assert.equal(
+    (await bodyOf(pay(account, await unpaidUnit(account), receiptToken)))
+      .planId,
+    unfinished.planId,
+  );
+});
+
+test('a local plan renews by itself', async () => {
+  const account = await signUp(server);
+  const unit = await addUnit(account);
+  travelTo(Date.parse(unit.paidUntil) + 1000);
+  await server.services.runMinuteJobs();
+  const renewed = await bodyOf(account.get(`/units/${unit.id}`));
+  assert.equal(renewed.planStatus, 'active');
+  assert.ok(
+    Date.parse(renewed.paidUntil) >= Date.parse(unit.paidUntil) + 28 * DAY,
+  );
+});
