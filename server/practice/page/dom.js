@@ -1,0 +1,10 @@
+const KEYS = [...'123456789*0#'];
+
+const find = (selector, within = document) => within.querySelector(selector);
+
+/** Leaves unchanged text alone, or screen readers would announce it again. */
+const setText = (element, text) => {
+  if (element.textContent !== text) element.textContent = text;
+};
+
+export {KEYS, find, setText};
