@@ -2,17 +2,15 @@ import {useMutation, useQuery} from '@tanstack/react-query';
 
 import {signedIn, signedOut} from '../redux/session';
 import store from '../redux/store';
-import {queryClient} from './cache';
+import {queryClient, updateCached} from './cache';
 import {request} from './client';
 import {endsToken} from './session';
 import useCreate from './useCreate';
 
 const accountKey = ['account'];
 
-const storeUser = (user) => queryClient.setQueryData(accountKey, user);
-
 const startSession = ({token, user}) => {
-  storeUser(user);
+  queryClient.setQueryData(accountKey, user);
   store.dispatch(signedIn(token));
 };
 
@@ -52,7 +50,7 @@ const useResetPassword = () =>
 const useChangeAccount = () =>
   useMutation({
     mutationFn: (changes) => request('patch', '/account', changes),
-    onSuccess: storeUser,
+    onSuccess: (user) => updateCached(accountKey, () => user),
   });
 
 const useChangePassword = () =>

@@ -29,6 +29,13 @@ const useUnusedPurchase = () =>
     meta: {fleeting: true},
   });
 
+const purchaseNew = (planInterval) => {
+  if (!planInterval) {
+    throw new RequestError({code: 'receipt_used'});
+  }
+  return Billing.purchase(planInterval);
+};
+
 const buyPlan = async (unitId, planInterval) => {
   // An earlier try may have paid without reaching us, or reached us without our hearing back.
   const unit = await request('get', `/units/${unitId}`);
@@ -36,14 +43,14 @@ const buyPlan = async (unitId, planInterval) => {
     return unit;
   }
   const {status, receiptToken} =
-    (await findUnusedPurchase()) ?? (await Billing.purchase(planInterval));
+    (await findUnusedPurchase()) ?? (await purchaseNew(planInterval));
   if (status !== 'approved') {
     throw new RequestError({code: storeProblems[status]});
   }
   return request('post', `/units/${unitId}/plan`, {receiptToken});
 };
 
-/** Takes the plan's interval. However often it is tried, it charges once. */
+/** Takes the plan's interval, or nothing to only use an earlier purchase. However often it is tried, it charges once. */
 const useBuyPlan = (unitId) =>
   useMutation({
     mutationFn: (planInterval) => buyPlan(unitId, planInterval),

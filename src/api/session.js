@@ -19,18 +19,29 @@ const expireToken = (token) => {
   }
 };
 
+const storeToken = async (token, previous) => {
+  if (token) {
+    await saveToken(token);
+  } else if ((await loadToken()) === previous) {
+    // Otherwise another tab of the browser has signed in since.
+    await clearToken();
+  }
+};
+
 const keepTokenSaved = () => {
-  let saved = currentToken();
+  let known = currentToken();
+  let writing = Promise.resolve();
   store.subscribe(() => {
-    if (currentToken() === saved) {
+    const [token, previous] = [currentToken(), known];
+    if (token === previous) {
       return;
     }
-    saved = currentToken();
-    if (saved) {
-      saveToken(saved).catch(reportError);
-    } else {
+    known = token;
+    writing = writing
+      .then(() => storeToken(token, previous))
+      .catch(reportError);
+    if (!token) {
       forgetAccountData();
-      clearToken().catch(reportError);
     }
   });
 };

@@ -32,7 +32,7 @@ const dark = {
   onBrand: '#FFFFFF',
   primary: '#FFAE98',
   onPrimary: '#47140A',
-  tint: '#55231A',
+  tint: '#4F3027',
   onTint: '#FFDBD1',
   wash: '#33241F',
   page: '#181312',

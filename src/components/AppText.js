@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {Text} from 'react-native-paper';
 
 import {largestTextScale, typefaces} from '../assets/theme';
@@ -19,14 +20,21 @@ const AppText = ({
       maxFontSizeMultiplier={largestTextScale}
       {...(level && {role: 'heading', 'aria-level': level})}
       style={[
+        styles.text,
         typefaces[variant],
         {color: color ?? (muted ? colors.muted : colors.text)},
-        centered && {textAlign: 'center'},
+        centered && styles.centered,
         style,
       ]}
       {...props}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  // Lets a long word break on the web, as it does on phones.
+  text: {minWidth: 0},
+  centered: {textAlign: 'center'},
+});
 
 export default AppText;

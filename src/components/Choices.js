@@ -6,7 +6,7 @@ import AppText from './AppText';
 import Touchable from './Touchable';
 
 /**
- * A few options in view at once. With `multiple`, `value` is an array.
+ * A few options in view at once. With `multiple`, `value` is an array. `tight` fits seven short ones across a small phone.
  *
  * @param {{options: {value: any, label: string, spokenLabel?: string}[]}} props
  */
@@ -16,6 +16,7 @@ const Choices = ({
   value,
   onChange,
   multiple = false,
+  tight = false,
   variant = 'label',
   optionStyle,
 }) => {
@@ -31,7 +32,7 @@ const Choices = ({
     <View
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={styles.group}
+      style={[styles.group, tight && styles.tightGroup]}
     >
       {options.map((option) => (
         <Touchable
@@ -47,7 +48,7 @@ const Choices = ({
               ? {backgroundColor: colors.primary, borderColor: colors.primary}
               : {backgroundColor: colors.card, borderColor: colors.outline},
           ]}
-          contentStyle={styles.content}
+          contentStyle={[styles.content, tight && styles.tightContent]}
         >
           <AppText
             variant={variant}
@@ -71,6 +72,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   content: {paddingHorizontal: space.m, paddingVertical: space.xs},
+  tightGroup: {gap: 3},
+  tightContent: {paddingHorizontal: space.xs},
 });
 
 export default Choices;

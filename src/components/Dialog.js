@@ -1,11 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import {Pressable, StyleSheet, View, useWindowDimensions} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -14,6 +8,7 @@ import useColors from '../hooks/useColors';
 import useLayout from '../hooks/useLayout';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import Scroller from './Scroller';
 
 /**
  * A small box on a dimmed page, shown for as long as it is mounted. As a `sheet`, it rises from the foot of a phone.
@@ -36,6 +31,7 @@ const Dialog = ({
   return (
     <Modal
       isVisible
+      aria-label={title}
       avoidKeyboard
       statusBarTranslucent
       deviceWidth={width}
@@ -45,7 +41,8 @@ const Dialog = ({
       backdropOpacity={0.6}
       customBackdrop={
         <Pressable
-          aria-hidden
+          role="button"
+          aria-label={t('common.close')}
           tabIndex={-1}
           style={styles.backdrop}
           onPress={onClose}
@@ -62,7 +59,7 @@ const Dialog = ({
         onAccessibilityEscape={onClose}
         style={[
           styles.box,
-          {backgroundColor: colors.card},
+          {backgroundColor: colors.card, borderColor: colors.line},
           docked
             ? [styles.docked, {paddingBottom: insets.bottom}]
             : styles.floating,
@@ -80,12 +77,7 @@ const Dialog = ({
           />
         </View>
         {top && <View style={styles.top}>{top}</View>}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
       </View>
     </Modal>
   );
@@ -104,6 +96,7 @@ const styles = StyleSheet.create({
   floating: {
     width: '96%',
     maxWidth: 440,
+    borderWidth: 1,
     alignSelf: 'center',
     borderRadius: radius.sheet,
   },

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {space} from '../assets/theme';
 import useDates from '../hooks/useDates';
-import useLayout from '../hooks/useLayout';
 import AppText from './AppText';
 import Row from './Row';
 
@@ -35,28 +35,31 @@ const describeEntry = ({kind, outcome, sourceName, durationSec}, t) => {
 const EntryRow = ({entry, timeZone}) => {
   const {t} = useTranslation();
   const dates = useDates(timeZone);
-  const {isCramped} = useLayout();
-
-  const when = (
-    <View style={!isCramped && styles.atRight}>
-      <AppText variant="detail" muted>
-        {dates.time(entry.at)}
-      </AppText>
-      {!dates.isToday(entry.at) && (
-        <AppText variant="detail" muted>
-          {dates.day(entry.at)}
-        </AppText>
-      )}
-    </View>
-  );
+  const {title, detail} = describeEntry(entry, t);
+  const day = dates.isToday(entry.at) ? '' : `${dates.day(entry.at)}, `;
 
   return (
-    <Row {...looks[entry.kind]} {...describeEntry(entry, t)} aside={when} />
+    <Row {...looks[entry.kind]} title={title}>
+      <View style={styles.secondLine}>
+        <AppText variant="detail" muted style={styles.part}>
+          {detail}
+        </AppText>
+        <AppText variant="detail" muted style={styles.part}>
+          {day + dates.time(entry.at)}
+        </AppText>
+      </View>
+    </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  atRight: {alignItems: 'flex-end'},
+  secondLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+  },
+  part: {flexShrink: 1},
 });
 
 export default EntryRow;

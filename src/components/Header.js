@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {space} from '../assets/theme';
 import useColors from '../hooks/useColors';
+import useLayout from '../hooks/useLayout';
 import AppText from './AppText';
 import Column from './Column';
 import IconButton from './IconButton';
@@ -15,6 +16,7 @@ import IconButton from './IconButton';
 const Header = ({title, onBack, leading, action}) => {
   const {t} = useTranslation();
   const colors = useColors();
+  const {isWide} = useLayout();
   const {top} = useSafeAreaInsets();
   const start =
     leading ??
@@ -45,6 +47,7 @@ const Header = ({title, onBack, leading, action}) => {
             style={[
               styles.block,
               styles.action,
+              isWide && styles.wideAction,
               {backgroundColor: colors.tint},
             ]}
             {...action}
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
   bar: {flexDirection: 'row', minHeight: 58},
   block: {width: 56, borderRadius: 0},
   action: {width: 64},
+  wideAction: {marginRight: space.l},
   title: {
     flex: 1,
     alignSelf: 'center',

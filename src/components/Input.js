@@ -14,6 +14,8 @@ const Input = ({multiline = false, contentStyle, ...props}) => {
       mode="outlined"
       multiline={multiline}
       maxFontSizeMultiplier={largestTextScale}
+      // Paper's default, the primary colour, is too near the red of an error.
+      activeOutlineColor={colors.text}
       placeholderTextColor={colors.muted}
       style={[
         styles.box,

@@ -6,6 +6,7 @@ import useColors from '../hooks/useColors';
 import AppText from './AppText';
 import Button from './Button';
 import Glyph from './Glyph';
+import {useReveal} from './Scroller';
 
 const icons = {
   neutral: 'information-outline',
@@ -15,14 +16,24 @@ const icons = {
   danger: 'alert-circle-outline',
 };
 
-/** A tinted message. `action` is the props of its one button. The `danger` tone is read out at once. */
-const Notice = ({tone = 'neutral', icon, title, text, action, children}) => {
+/** A tinted message. `action` is the props of its one button. An `urgent` one is read out and scrolls into view. */
+const Notice = ({
+  tone = 'neutral',
+  urgent = tone === 'danger',
+  icon,
+  title,
+  text,
+  action,
+  children,
+}) => {
   const {fill, ink} = toneColors(useColors(), tone);
-  const urgent = tone === 'danger';
-  useAnnouncement(urgent && (title ?? text));
+  const alert = urgent && (title ?? text);
+  const box = useReveal(alert);
+  useAnnouncement(alert);
 
   return (
     <View
+      ref={box}
       role={urgent ? 'alert' : undefined}
       style={[styles.notice, {backgroundColor: fill}]}
     >

@@ -1,22 +1,27 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {space} from '../assets/theme';
 import useColors from '../hooks/useColors';
 import useLayout from '../hooks/useLayout';
 import Column from './Column';
+import Scroller from './Scroller';
 
-/** The scrolling body of a screen or tab. `footer` stays in reach at the foot of a phone, when there is room for it. */
+/**
+ * The scrolling body of a screen or tab. `footer` stays in view: at the foot of a phone, and right under
+ * the content on a wide screen. Where it would leave too little room, it scrolls with the rest.
+ */
 const Page = ({footer, children}) => {
   const colors = useColors();
   const {bottom} = useSafeAreaInsets();
-  const {isWide, isCramped} = useLayout();
-  const pinned = Boolean(footer) && !isWide && !isCramped;
+  const {isWide, isShort, isCramped} = useLayout();
+  const pinned = Boolean(footer) && !isShort && !isCramped;
+  const bar = {backgroundColor: colors.card, borderTopColor: colors.line};
 
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <Scroller
+        style={pinned && isWide && styles.snug}
         contentContainerStyle={[
           styles.grow,
           !pinned && {paddingBottom: bottom},
@@ -26,17 +31,14 @@ const Page = ({footer, children}) => {
           {children}
           {footer && !pinned && <View style={styles.actions}>{footer}</View>}
         </Column>
-      </ScrollView>
+      </Scroller>
       {pinned && (
         <Column
           style={[
             styles.actions,
             styles.pinned,
-            {
-              backgroundColor: colors.card,
-              borderTopColor: colors.line,
-              paddingBottom: Math.max(bottom, space.m),
-            },
+            !isWide && [styles.bar, bar],
+            {paddingBottom: Math.max(bottom, space.m)},
           ]}
         >
           {footer}
@@ -48,15 +50,12 @@ const Page = ({footer, children}) => {
 
 const styles = StyleSheet.create({
   grow: {flexGrow: 1},
-  body: {padding: space.l, paddingBottom: space.xl, gap: space.l},
+  snug: {flexGrow: 0},
+  body: {padding: space.l, gap: space.l},
   wideBody: {paddingTop: space.xl},
   actions: {gap: space.s},
-  pinned: {
-    maxWidth: '100%',
-    paddingHorizontal: space.l,
-    paddingTop: space.m,
-    borderTopWidth: 1,
-  },
+  pinned: {paddingHorizontal: space.l, paddingTop: space.m},
+  bar: {maxWidth: '100%', borderTopWidth: 1},
 });
 
 export default Page;

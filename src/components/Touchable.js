@@ -41,7 +41,8 @@ const Touchable = ({
 };
 
 const styles = StyleSheet.create({
-  target: {minHeight: sizes.target, minWidth: sizes.target},
+  // A focus ring outside the edge would be cut off by the card around it.
+  target: {minHeight: sizes.target, minWidth: sizes.target, outlineOffset: -2},
   content: {flexGrow: 1, justifyContent: 'center'},
 });
 

@@ -34,6 +34,7 @@ const useConnectionWatch = () => {
     if (!unreachable) {
       return undefined;
     }
+    probeServer();
     const timer = setInterval(probeServer, probeEveryMs);
     return () => clearInterval(timer);
   }, [unreachable]);

@@ -4,12 +4,17 @@ import {textScale} from '../assets/textScale';
 import {sizes} from '../assets/theme';
 
 const narrowestRow = 280;
+const shortestLandscape = 500;
 
-/** `isCramped`: the text is so large for this screen that things side by side must stack. */
+/**
+ * `isShort`: a phone on its side.
+ * `isCramped`: the text is so large for this screen that things side by side must stack.
+ */
 const useLayout = () => {
-  const {width, fontScale} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
   return {
     isWide: width >= sizes.wide,
+    isShort: width >= shortestLandscape && height < shortestLandscape,
     isCramped: width / (fontScale * textScale) < narrowestRow,
   };
 };

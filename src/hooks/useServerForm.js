@@ -1,6 +1,7 @@
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 
 import useReadOnly from './useReadOnly';
 
@@ -13,7 +14,12 @@ import useReadOnly from './useReadOnly';
  * @param {(result: any) => void} [options.onSaved]
  */
 const useServerForm = ({schema, defaultValues, save, onSaved}) => {
-  const form = useForm({resolver: valibotResolver(schema), defaultValues});
+  const form = useForm({
+    resolver: valibotResolver(schema),
+    defaultValues,
+    // Otherwise one bad field hides the rules that span others, such as an unsupported region.
+    criteriaMode: 'all',
+  });
   const readOnly = useReadOnly();
   const [failure, setFailure] = useState(null);
   // A ref, because a second tap or a navigation can come before the next render.
@@ -43,6 +49,8 @@ const useServerForm = ({schema, defaultValues, save, onSaved}) => {
     }
     sending.current = true;
     setFailure(null);
+    // The keyboard would cover an error further down. A text field in error opens it again.
+    Keyboard.dismiss();
     await form.handleSubmit(send)();
     sending.current = false;
   };

@@ -14,6 +14,7 @@ const NoFreeNumbers = ({areaCode, nearby, onPick}) => {
   return (
     <>
       <Notice
+        urgent
         tone="warning"
         title={t('addUnit.numbers.none', {areaCode})}
         text={t(

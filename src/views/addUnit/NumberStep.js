@@ -5,16 +5,16 @@ import {useReserveNumber} from '../../api/numbers';
 import UnitScreen from '../../components/UnitScreen';
 import NumberChoice from './NumberChoice';
 import StepDone from './StepDone';
+import {continueSetup} from './setupFlow';
 
 const NumberStep = ({navigation, route: {params}}) => {
   const {t} = useTranslation();
   const reservation = useReserveNumber(params.unitId);
 
-  // A new number always needs a new email, even where the manager was told of an earlier one.
   const reserve = (number) =>
     reservation.mutate(
       {number},
-      {onSuccess: () => navigation.navigate('emailStep', params)},
+      {onSuccess: (unit) => continueSetup(navigation, unit)},
     );
 
   return (

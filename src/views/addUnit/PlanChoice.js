@@ -9,6 +9,7 @@ import {usePlans} from '../../api/plans';
 import {useChangeUnit} from '../../api/units';
 import {space} from '../../assets/theme';
 import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
 import Loaded from '../../components/Loaded';
 import MutationError from '../../components/MutationError';
 import Notice from '../../components/Notice';
@@ -73,6 +74,7 @@ const PlanChoice = ({unit, purchase, onPay}) => {
         />
       )}
       <MutationError mutation={changeUnit} />
+      {!paying && <ErrorNotice error={purchase.error} />}
       <Loaded query={plans}>{cards}</Loaded>
       {isFirstPlan && (
         <Notice

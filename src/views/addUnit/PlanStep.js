@@ -36,7 +36,7 @@ const PlanStep = ({navigation, route: {params}}) => {
             edits
             label={t('addUnit.plan.useUnused')}
             busy={purchase.isPending}
-            onPress={() => pay(unused.planInterval)}
+            onPress={() => pay()}
           />
         }
       >

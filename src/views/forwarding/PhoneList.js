@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     columnGap: space.s,
   },
-  note: {flexGrow: 1, flexBasis: 170},
+  note: {flexGrow: 1, flexBasis: '58%'},
 });
 
 export default PhoneList;

@@ -2,10 +2,10 @@ const addUnit = {
   progress: 'Step {{position}} of {{total}}',
   place: {
     heading: 'Where is your buzzer?',
-    text: 'Your new number will be local to the building.',
+    text: 'You will get a number local to it.',
     label: 'Unit name',
     labelExample: 'Apt 4B, 120 Main St',
-    labelHint: 'Your building manager and your guests will see it.',
+    labelHint: 'Your manager and your guests will see it.',
     country: 'Country',
     countries: {
       CA: 'Canada',

@@ -2,6 +2,7 @@ import {problemMessages} from '../../../../rules/problems';
 
 const errors = {
   ...problemMessages,
+  area_code_invalid: 'Choose an area code.',
   offline: 'You are offline. This will load when you are back.',
   unreachable: 'The server cannot be reached. Check your connection.',
   timeout: 'The server is taking too long to answer.',

@@ -5,7 +5,7 @@ const settings = {
   doorTone: {
     title: 'Door-open tone',
     value: 'Key {{tone}}',
-    text: 'The key that you press on a call to let someone in. Virtual keys and schedules send it for you. Most buildings use 9 or 6.',
+    text: 'The key that you press on a call to let someone in. Virtual keys and schedules send it for you. If unsure, ask your building.',
   },
   notifications: {
     title: 'Notify me about',

@@ -20,7 +20,7 @@ const errors = {
   region_unknown: 'Choisissez une province ou un État.',
   region_unsupported:
     'Cette région n’est pas desservie. Le service couvre le Canada et les États-Unis, sauf les territoires canadiens et l’Alaska.',
-  area_code_invalid: 'Entrez un indicatif régional de 3 chiffres.',
+  area_code_invalid: 'Choisissez un indicatif régional.',
   area_code_region:
     'Cet indicatif ne dessert pas la province ou l’État choisi.',
   region_locked: 'Libérez le numéro avant de changer de région.',

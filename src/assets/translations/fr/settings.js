@@ -5,7 +5,7 @@ const settings = {
   doorTone: {
     title: 'Tonalité d’ouverture',
     value: 'Touche {{tone}}',
-    text: 'La touche que vous pressez pendant l’appel pour ouvrir. Les clés virtuelles et les horaires l’envoient pour vous. C’est souvent le 9 ou le 6.',
+    text: 'La touche que vous pressez pendant l’appel pour ouvrir. Les clés virtuelles et les horaires l’envoient pour vous. Dans le doute, demandez à l’immeuble.',
   },
   notifications: {
     title: 'Me notifier pour',

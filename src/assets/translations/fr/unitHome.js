@@ -7,7 +7,7 @@ const unitHome = {
     settings: 'Réglages',
   },
   number: 'Numéro de l’interphone',
-  managerEmail: 'Courriel au gestionnaire',
+  managerEmail: 'Gestionnaire',
   pause: 'Suspendre le renvoi',
   pauseHint:
     'Aucun téléphone ne sonne. Les clés et les horaires ouvrent encore la porte.',

@@ -1,0 +1,168 @@
+// Opens every screen in each look. With BUZZER_SCREENSHOTS=FOLDER, it also saves a picture of each.
+import assert from 'node:assert/strict';
+import {join} from 'node:path';
+import {before, describe, test} from 'node:test';
+import {frontDesk, roommate, useApp} from '../support/app.js';
+import {assertAccessible, skip} from '../support/browser.js';
+import {addUnit, signUp} from '../support/client.js';
+import {until} from '../support/server.js';
+
+const looks = {
+  'English, 360 px': {width: 360, height: 740},
+  'French, 360 px, dark': {
+    width: 360,
+    height: 740,
+    locale: 'fr-CA',
+    colorScheme: 'dark',
+  },
+  'French, 1280 px': {width: 1280, height: 800, locale: 'fr-CA'},
+  'English, 360 px, 200% text': {width: 360, height: 740, textSize: 32},
+};
+
+const longName = 'The Wolfeschlegelsteinhausenbergerdorff penthouse, tower 2';
+
+/** Name: [path, then the buttons that lead on from it]. */
+const signedOutScenes = {
+  welcome: [''],
+  signUp: ['sign-up', /^Create account|^Créer le compte/],
+  signIn: ['sign-in'],
+  forgotPassword: ['forgot-password'],
+  resetPassword: ['reset-password?token=abc'],
+};
+
+const signedInScenes = ({busy, fresh, cancelled, unpaid, paid}) => ({
+  units: ['units'],
+  place: ['add-unit/place'],
+  regions: ['add-unit/place', /^Province/],
+  placeFilled: [`add-unit/place/${unpaid.id}`],
+  plan: [`add-unit/plan/${unpaid.id}`],
+  payment: [`add-unit/plan/${unpaid.id}`, /payment$|paiement$/],
+  number: [`add-unit/number/${paid.id}`],
+  email: [`add-unit/email/${fresh.id}`],
+  checklist: [`units/${fresh.id}`],
+  forwarding: [`units/${busy.id}`],
+  reorder: [`units/${busy.id}`, /^Reorder|^Réordonner/],
+  cancelled: [`units/${cancelled.id}`],
+  phone: [`units/${busy.id}`, /^Roommate/],
+  settings: [`units/${busy.id}/settings`],
+  doorTone: [`units/${busy.id}/settings`, /^Door-open|^Tonalité/],
+  cancel: [`units/${busy.id}/settings`, /^Cancel plan|^Annuler le/],
+  release: [`units/${busy.id}/settings`, /^Release|^Libérer/],
+  rename: [`units/${busy.id}/rename`],
+  missing: ['units/none'],
+  account: ['account'],
+  changeEmail: ['account/email'],
+  changePassword: ['account/password'],
+  deleteAccount: ['account/delete'],
+});
+
+/** Runs in the page: text that sticks out of the window, and controls too small for a thumb. */
+const findLayoutFaults = () => {
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)]
+      .filter((element) => element.checkVisibility({visibilityProperty: true}))
+      .map((element) => [
+        element.ariaLabel ?? element.textContent,
+        element.getBoundingClientRect(),
+      ]);
+  return [
+    ...shown('[dir="auto"]').filter(
+      ([, box]) => box.right > innerWidth + 1 || box.left < -1,
+    ),
+    ...shown(
+      'button, input, [role="tab"], [role="radio"], [role="switch"], [role="link"]',
+    ).filter(([, box]) => Math.min(box.width, box.height) < 43.5),
+  ].map(([name]) => name);
+};
+
+/** Waits until nothing is loading or moving, since a half-faded dialog has too little contrast. */
+const settle = async (page) => {
+  await page.getByRole('heading').first().waitFor();
+  await page.getByRole('progressbar').first().waitFor({state: 'hidden'});
+  await page.evaluate(() => document.fonts.ready);
+  let earlier;
+  await until(async () => {
+    await page.evaluate(
+      () =>
+        new Promise((done) =>
+          requestAnimationFrame(() => requestAnimationFrame(done)),
+        ),
+    );
+    const before = earlier;
+    earlier = await page.content();
+    return before === earlier;
+  });
+};
+
+describe('every screen', {skip}, () => {
+  const app = useApp();
+  let account;
+  let units;
+
+  before(async () => {
+    account = await signUp(app.server);
+    units = {
+      busy: await addUnit(account, {
+        label: 'Apt 4B, 120 Main St',
+        phones: [roommate, frontDesk],
+      }),
+      fresh: await addUnit(account, {label: 'Lakeside studio'}),
+      cancelled: await addUnit(account, {label: longName}),
+      unpaid: await addUnit(account, {
+        label: 'Loft 12',
+        plan: false,
+        number: false,
+      }),
+      paid: await addUnit(account, {label: 'Suite 900', number: false}),
+    };
+    await account.patch(`/units/${units.cancelled.id}`, {
+      forwardingPaused: true,
+      managerTold: true,
+    });
+    await account.delete(`/units/${units.cancelled.id}/plan`);
+    app.server.practice.setPhoneMode(frontDesk.number, 'busy');
+    await app.buzz(units.busy, [roommate]);
+    app.server.practice.answer(roommate.number);
+    await app.callboxIs('connected');
+    app.server.practice.hangUpCallbox();
+  });
+
+  async function visit(t, lookName, scenes, signedInAs) {
+    const {textSize, ...look} = looks[lookName];
+    const page = await app.open(t, '', {account: signedInAs, ...look});
+    if (textSize) {
+      const session = await page.context().newCDPSession(page);
+      await session.send('Page.setFontSizes', {
+        fontSizes: {standard: textSize},
+      });
+    }
+
+    for (const [name, [path, ...buttons]] of Object.entries(scenes)) {
+      await page.goto(`${app.server.url}/app/${path}`);
+      for (const button of buttons) {
+        await page.hit(button);
+      }
+      await settle(page);
+      if (process.env.BUZZER_SCREENSHOTS) {
+        await page.screenshot({
+          path: join(process.env.BUZZER_SCREENSHOTS, lookName, `${name}.png`),
+        });
+      }
+      await t.test(name, async () => {
+        await assertAccessible(page);
+        assert.deepEqual(await page.evaluate(findLayoutFaults), []);
+        assert.doesNotMatch(
+          await page.innerText('body'),
+          /\{\{|undefined|\b[a-z]+\.[a-z]+[A-Z.]\w/,
+        );
+      });
+    }
+  }
+
+  for (const look of Object.keys(looks)) {
+    test(`is accessible and fits, signed out: ${look}`, (t) =>
+      visit(t, look, signedOutScenes));
+    test(`is accessible and fits, signed in: ${look}`, (t) =>
+      visit(t, look, signedInScenes(units), account));
+  }
+});
