@@ -201,9 +201,9 @@ describe('carriers', {concurrency: 4}, () => {
       // Nobody answers, so nothing is ever sent to that address.
       const [callbox, phone] = await scene.buzz(1);
       await reaches(callbox, 'ringing');
-      const {via, headers, content} = phone.call.invite;
+      const {headers, content} = phone.call.invite;
       const origin = `203.0.113.7:${scene.server.sip.port}`;
-      assert.ok(via.startsWith(`SIP/2.0/UDP ${origin};`));
+      assert.ok(headers.via.startsWith(`SIP/2.0/UDP ${origin};`));
       assert.equal(headers.contact, `<sip:${origin}>`);
       assert.equal(
         scene.wire.received(180)[0].headers.contact,

@@ -4,14 +4,14 @@ import {readAddress} from './addresses.js';
 
 /**
  * @typedef {{address: string, port: number}} Peer
- * @typedef {object} Message the sip package's shape; a received one has the last five too
+ * @typedef {object} Message the sip package's shape; a received one has the last four too
  * @property {string} [method]
  * @property {string} [uri]
  * @property {number} [status]
- * @property {object} headers by lower-case name; From, To, Contact and routes are text
+ * @property {object} headers by lower-case name; Via, From, To, Contact and routes are text
  * @property {string} [content]
+ * @property {string} [branch] of the top Via
  * @property {Peer} [peer] where it came from
- * @property {string} [via] its Via headers, as sent
  * @property {{uri: string, tag?: string}} [from]
  * @property {{uri: string, tag?: string}} [to]
  * @property {boolean} [isTooLarge]
@@ -91,9 +91,7 @@ function parseMessage(datagram, peer) {
   message.isTooLarge = isTooLarge;
   message.from = readAddress(headers.from);
   message.to = readAddress(headers.to);
-  message.via = headers.via;
-  const branch = TOP_BRANCH.exec(headers.via)?.[1] ?? headers.cseq.seq;
-  headers.via = [{params: {branch}}];
+  message.branch = TOP_BRANCH.exec(headers.via)?.[1] ?? headers.cseq.seq;
   return message;
 }
 
@@ -109,9 +107,9 @@ function serializeMessage({method, uri, status, reason, headers, content}) {
 }
 
 /** Tells the sender where its request seemed to come from (RFC 3581). */
-function markVia({via, peer}) {
+function markVia({headers, peer}) {
   const seen = `;received=${peer.address};rport=${peer.port}`;
-  return via.replace(/^([^,]*?);rport(?=[;,]|$)/i, `$1${seen}`);
+  return headers.via.replace(/^([^,]*?);rport(?=[;,]|$)/i, `$1${seen}`);
 }
 
 function makeResponse(request, status, {tag, headers, content} = {}) {
@@ -131,6 +129,32 @@ function makeResponse(request, status, {tag, headers, content} = {}) {
   };
 }
 
+/** A CANCEL, or the ACK for a failure: each repeats its INVITE's branch and route (9.1, 17.1.1.3). */
+function siblingOf({uri, branch, headers}, method, to = headers.to) {
+  const {via, route, from, cseq} = headers;
+  return {
+    method,
+    uri,
+    branch,
+    headers: {
+      via,
+      'max-forwards': headers['max-forwards'],
+      route,
+      from,
+      to,
+      'call-id': headers['call-id'],
+      cseq: {seq: cseq.seq, method},
+    },
+  };
+}
+
 const newTag = () => randomUUID().slice(-12);
 
-export {ALLOWED_METHODS, makeResponse, newTag, parseMessage, serializeMessage};
+export {
+  ALLOWED_METHODS,
+  makeResponse,
+  newTag,
+  parseMessage,
+  serializeMessage,
+  siblingOf,
+};

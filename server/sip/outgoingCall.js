@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {EventEmitter} from 'node:events';
 import {contactOf, readRoutes} from './addresses.js';
 import {Dialog, dialogId} from './dialog.js';
-import {newTag} from './messages.js';
+import {newTag, siblingOf} from './messages.js';
 
 /**
  * A call from us. Emits 'ringing', then 'refused' (response) or 'answered', and
@@ -130,14 +130,7 @@ class OutgoingCall extends EventEmitter {
   }
 
   #cancel() {
-    const {uri, headers} = this.#invite;
-    const cancel = this.#agent.makeRequest('CANCEL', uri, undefined, {
-      via: headers.via,
-      from: headers.from,
-      to: headers.to,
-      'call-id': headers['call-id'],
-      cseq: {seq: headers.cseq.seq, method: 'CANCEL'},
-    });
+    const cancel = siblingOf(this.#invite, 'CANCEL');
     this.#agent.transactions.send(cancel, this.#peer, () => {});
     this.#startDeadline();
   }

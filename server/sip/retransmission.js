@@ -4,7 +4,7 @@ const LONGEST_GAP_MS = 4000;
 const TIMEOUT_MS = 64 * FIRST_GAP_MS;
 
 /** Calls `resend` at doubling gaps, then `giveUp` after 32 s. Returns a function that stops it. */
-function retransmit(resend, giveUp, firstGapMs = FIRST_GAP_MS) {
+function retransmit(resend, giveUp) {
   let timer;
   const wait = (gapMs, leftMs) => {
     if (gapMs >= leftMs) {
@@ -16,8 +16,14 @@ function retransmit(resend, giveUp, firstGapMs = FIRST_GAP_MS) {
       resend();
     }, gapMs);
   };
-  wait(firstGapMs, TIMEOUT_MS);
+  wait(FIRST_GAP_MS, TIMEOUT_MS);
   return () => clearTimeout(timer);
 }
 
-export {LONGEST_GAP_MS, retransmit, TIMEOUT_MS};
+/** Calls `giveUp` after 32 s. Returns a function that stops it. */
+function afterTimeout(giveUp) {
+  const timer = setTimeout(giveUp, TIMEOUT_MS);
+  return () => clearTimeout(timer);
+}
+
+export {afterTimeout, retransmit};

@@ -1,144 +1,154 @@
-import {randomUUID} from 'node:crypto';
-import {setImmediate as nextTurn} from 'node:timers/promises';
-import sip from 'sip';
-import {serializeMessage} from './messages.js';
-import {LONGEST_GAP_MS, retransmit, TIMEOUT_MS} from './retransmission.js';
+import {serializeMessage, siblingOf} from './messages.js';
+import {afterTimeout, retransmit} from './retransmission.js';
 
 const NO_REPLY = Object.freeze({status: 408, isTimeout: true, headers: {}});
 const doNothing = () => {};
 
+const transactionId = (side, {branch, headers}, method = headers.cseq.method) =>
+  `${side} ${method === 'ACK' ? 'INVITE' : method} ${headers['call-id']} ${branch}`;
+
+/** After a 200, only its repeats and those of a fork still matter. */
+const laterAnswersTo = (onResponse) => (response) => {
+  if (response.status >= 200 && response.status < 300) onResponse(response);
+};
+
 /**
- * The sip package's transaction layer (RFC 3261, 17), with its gaps filled: it
- * lets the time between repeats grow past 4 s, and once a provisional reply has
- * come it neither repeats a request nor gives up on it.
+ * Repeats what UDP may have lost, and absorbs what it repeats (RFC 3261, 17; RFC 6026).
+ *
+ * The sip package has such a layer, but it keeps every message of a call for
+ * 32 s after it has ended, waits for ever after a provisional reply, and lets
+ * the time between repeats grow past 4 s.
  */
 class Transactions {
-  #layer = sip.makeTransactionLayer({});
-  #transport;
-  #sentBy;
-  #isClosed = false;
-  /** Those still held, which for 32 s includes finished ones that absorb repeats. */
-  held = 0;
   /** Requests of ours that have had no final reply. */
   unanswered = 0;
+  /** @type {Map<string, {receive: (message) => void, stopTimer: () => void}>} */
+  #byId = new Map();
+  #transport;
+  #isClosed = false;
 
-  constructor(transport, sentBy) {
+  constructor(transport) {
     this.#transport = transport;
-    this.#sentBy = sentBy;
   }
 
-  newVia() {
-    // Frozen, or the package overwrites the branch with one of 20 bits.
-    const params = Object.freeze({
-      branch: `z9hG4bK${randomUUID()}`,
-      rport: null,
-    });
-    return [{protocol: 'UDP', ...this.#sentBy, params}];
+  /** How many are held, which for 32 s includes finished ones. */
+  get size() {
+    return this.#byId.size;
   }
 
   /**
    * Sends a request, and reports each reply; no reply at all is a 408 with `isTimeout`.
-   * Returns a function that gives an INVITE 32 s more to end.
+   * A ringing INVITE may wait for ever: the function returned gives it 32 s more.
    */
   send(request, peer, onResponse) {
-    if (this.#isClosed) return doNothing;
+    const id = transactionId('client', request);
     const isInvite = request.method === 'INVITE';
-    let isAnswered = false;
-    let stopWaiting = doNothing;
+    const bytes = serializeMessage(request);
+    const transmit = () => this.#transport.send(bytes, peer);
 
-    const transmit = (message) => {
-      // The package's ACK for a failure lacks the Route (17.1.1.3).
-      message.headers.route = request.headers.route;
-      this.#transport.send(serializeMessage(message), peer);
+    const finish = (response) => {
+      this.unanswered -= 1;
+      if (!isInvite || response.isTimeout) {
+        this.#forget(id);
+      } else if (response.status < 300) {
+        this.#linger(id, laterAnswersTo(onResponse));
+      } else {
+        const ack = serializeMessage(
+          siblingOf(request, 'ACK', response.headers.to),
+        );
+        this.#transport.send(ack, peer);
+        this.#linger(id, this.#repeaterOf(ack, peer));
+      }
+      onResponse(response);
     };
-    const settle = () => {
-      if (!isAnswered) this.unanswered -= 1;
-      isAnswered = true;
-      stopWaiting();
-    };
-    const report = (response) => {
-      if (response.status >= 200) settle();
-      onResponse(response.peer ? response : NO_REPLY);
-      // Let go of the call while the transaction lingers.
-      if (response.status >= 300) onResponse = doNothing;
-    };
-    const giveUp = () => {
-      transaction.shutdown();
-      report(NO_REPLY);
+    const giveUp = () => finish(NO_REPLY);
+    const stopRepeating = retransmit(transmit, giveUp);
+    const receive = (response) => {
+      if (response.status >= 200) return finish(response);
+      if (isInvite) stopRepeating();
+      onResponse(response);
     };
 
     this.unanswered += 1;
-    const transaction = this.#layer.createClientTransaction(
-      this.#hold(transmit, settle),
-      request,
-      report,
-    );
-    if (!isInvite) {
-      stopWaiting = retransmit(() => transmit(request), giveUp, LONGEST_GAP_MS);
-    }
-    return () => {
-      const timer = setTimeout(giveUp, TIMEOUT_MS);
-      stopWaiting = () => clearTimeout(timer);
-    };
+    this.#hold(id, receive, stopRepeating);
+    transmit();
+    return () => this.#hold(id, receive, afterTimeout(giveUp));
   }
 
   /** Starts a transaction for a new request. Returns the function that sends its replies. */
   serve(request) {
     const {peer} = request;
-    const isInvite = request.method === 'INVITE';
-    const transmit = ({bytes}) => this.#transport.send(bytes, peer);
-    const transaction = this.#layer.createServerTransaction(
-      request,
-      this.#hold(transmit, () => transaction.stopRepeating?.()),
-    );
+    const id = transactionId('server', request);
+    this.#hold(id, doNothing);
     return (response) => {
-      // Only the bytes are kept for repeats.
-      const reply = {
-        status: response.status,
-        bytes: serializeMessage(response),
-      };
-      transaction.send(reply);
-      if (isInvite && reply.status >= 300 && !this.#isClosed) {
-        const resend = () => transmit(reply);
-        transaction.stopRepeating = retransmit(
-          resend,
-          doNothing,
-          LONGEST_GAP_MS,
-        );
+      const bytes = serializeMessage(response);
+      const repeat = this.#repeaterOf(bytes, peer);
+      this.#transport.send(bytes, peer);
+      if (response.status < 200) {
+        this.#hold(id, repeat);
+      } else if (response.status >= 300 && request.method === 'INVITE') {
+        this.#repeatUntilAck(id, repeat);
+      } else {
+        this.#linger(id, repeat);
       }
     };
   }
 
   /** Hands a message to the transaction that it belongs to. Returns whether there was one. */
   deliver(message) {
-    const transaction = message.method
-      ? this.#layer.getServer(message)
-      : this.#layer.getClient(message);
-    if (message.method === 'ACK') transaction?.stopRepeating?.();
-    transaction?.message(message, message.peer);
+    const side = message.method ? 'server' : 'client';
+    const transaction = this.#byId.get(transactionId(side, message));
+    transaction?.receive(message);
     return Boolean(transaction);
   }
 
   /** Whether the INVITE that a CANCEL names is still held. */
-  hasInvite({headers}) {
-    const cseq = {method: 'INVITE'};
-    return Boolean(this.#layer.getServer({headers: {...headers, cseq}}));
+  hasInvite(cancel) {
+    return this.#byId.has(transactionId('server', cancel, 'INVITE'));
   }
 
-  async close() {
+  close() {
     this.#isClosed = true;
-    // The package starts a request on the next tick, even one that was shut down.
-    await nextTurn();
-    this.#layer.destroy();
+    for (const id of this.#byId.keys()) this.#forget(id);
+    this.unanswered = 0;
   }
 
-  #hold(send, onRelease) {
-    this.held += 1;
-    const release = () => {
-      this.held -= 1;
-      onRelease();
+  /** A finished transaction keeps only this, as text: a Buffer would pin its whole pool. */
+  #repeaterOf(bytes, peer) {
+    const text = bytes.toString('latin1');
+    return (message) => {
+      if (message?.method === 'ACK') return;
+      this.#transport.send(Buffer.from(text, 'latin1'), peer);
     };
-    return {protocol: 'UDP', send, release};
+  }
+
+  #repeatUntilAck(id, repeat) {
+    const receive = ({method}) =>
+      method === 'ACK' ? this.#linger(id, doNothing) : repeat();
+    this.#hold(
+      id,
+      receive,
+      retransmit(repeat, () => this.#forget(id)),
+    );
+  }
+
+  #linger(id, receive) {
+    this.#hold(
+      id,
+      receive,
+      afterTimeout(() => this.#forget(id)),
+    );
+  }
+
+  #hold(id, receive, stopTimer = doNothing) {
+    if (this.#isClosed) return stopTimer();
+    this.#byId.get(id)?.stopTimer();
+    this.#byId.set(id, {receive, stopTimer});
+  }
+
+  #forget(id) {
+    this.#byId.get(id).stopTimer();
+    this.#byId.delete(id);
   }
 }
 

@@ -1,14 +1,14 @@
-// The gaps in the sip package that no whole call shows.
+// What no whole call shows of SIP messages and transactions.
 import assert from 'node:assert/strict';
+import {EventEmitter} from 'node:events';
 import {test} from 'node:test';
-import {setImmediate as nextTurn} from 'node:timers/promises';
 import sip from 'sip';
 import {
   makeResponse,
   parseMessage,
   serializeMessage,
 } from '../../server/sip/messages.js';
-import {Transactions} from '../../server/sip/transactions.js';
+import {UserAgent} from '../../server/sip/userAgent.js';
 import {requestText} from './signalling.js';
 
 const sentBy = {host: '127.0.0.1', port: 5060};
@@ -23,7 +23,9 @@ function startLayer(t) {
   const sent = [];
   let clock = 0;
   const send = (bytes) => sent.push({...parseMessage(bytes, peer), at: clock});
-  const layer = new Transactions({send}, sentBy);
+  const transport = {send, address: sentBy, events: new EventEmitter()};
+  const agent = new UserAgent(transport, {});
+  const layer = agent.transactions;
   t.after(() => layer.close());
 
   const replies = [];
@@ -31,14 +33,10 @@ function startLayer(t) {
     layer,
     sent,
     replies,
-    async request(method, extraHeaders) {
+    request(method, extraHeaders) {
       const {headers} = parse(textOf({method, ...extraHeaders}));
-      const request = {method, uri, headers: {...headers, via: layer.newVia()}};
-      const startDeadline = layer.send(request, peer, ({status}) =>
-        replies.push(status),
-      );
-      await nextTurn();
-      return startDeadline;
+      const request = agent.makeRequest(method, uri, '', headers);
+      return layer.send(request, peer, ({status}) => replies.push(status));
     },
     reply: (status) =>
       layer.deliver(parse(serializeMessage(makeResponse(sent[0], status)))),
@@ -54,26 +52,26 @@ function startLayer(t) {
 const longestGap = (sent) =>
   Math.max(...sent.slice(1).map(({at}, index) => at - sent[index].at));
 
-test('branches survive the package, and do not clash', async (t) => {
+test('branches are long, and do not clash', (t) => {
   const {sent, request} = startLayer(t);
-  for (let count = 0; count < 3000; count++) await request('OPTIONS');
-  const branches = sent.map(({headers}) => headers.via[0].params.branch);
+  for (let count = 0; count < 3000; count++) request('OPTIONS');
+  const branches = sent.map(({branch}) => branch);
   assert.equal(new Set(branches).size, 3000);
   assert.match(branches[0], /^z9hG4bK.{32,}/);
 });
 
-test('the ACK for a failure carries the INVITE’s Route', async (t) => {
+test('the ACK for a failure carries the INVITE’s Route', (t) => {
   const {sent, request, reply} = startLayer(t);
-  await request('INVITE', {Route: '<sip:edge.example.com;lr>'});
+  request('INVITE', {Route: '<sip:edge.example.com;lr>'});
   reply(486);
   assert.equal(sent[1].method, 'ACK');
   assert.equal(sent[1].headers.route, '<sip:edge.example.com;lr>');
 });
 
 for (const provisional of [false, true]) {
-  test(`a BYE ${provisional ? 'with only a 100' : 'with no reply'} is repeated every 4 s, and times out once`, async (t) => {
+  test(`a BYE ${provisional ? 'with only a 100' : 'with no reply'} is repeated every 4 s, and times out once`, (t) => {
     const {layer, sent, replies, request, reply, wait} = startLayer(t);
-    await request('BYE');
+    request('BYE');
     if (provisional) reply(100);
     wait(40_000);
 
@@ -83,17 +81,17 @@ for (const provisional of [false, true]) {
       replies.filter((status) => status > 100),
       [408],
     );
-    assert.deepEqual([layer.held, layer.unanswered], [0, 0]);
+    assert.deepEqual([layer.size, layer.unanswered], [0, 0]);
   });
 }
 
-test('a cancelled INVITE that only ever rang is given up on', async (t) => {
+test('a cancelled INVITE that only ever rang is given up on', (t) => {
   const {layer, replies, request, reply, wait} = startLayer(t);
-  const startDeadline = await request('INVITE');
+  const startDeadline = request('INVITE');
   reply(180);
   startDeadline();
   wait(32_000);
-  assert.deepEqual([replies, layer.held], [[180, 408], 0]);
+  assert.deepEqual([replies, layer.size], [[180, 408], 0]);
 });
 
 test('a refusal is repeated at least every 4 s until its ACK', (t) => {
@@ -101,14 +99,14 @@ test('a refusal is repeated at least every 4 s until its ACK', (t) => {
   const invite = parse(textOf({}));
   layer.serve(invite)(makeResponse(invite, 486));
   wait(20_000);
-  assert.ok(longestGap(sent) <= 4000 && sent.at(-1).at === 20_000);
+  assert.ok(longestGap(sent) === 4000);
 
   layer.deliver({...invite, method: 'ACK'});
-  wait(20_000);
-  assert.deepEqual([sent.at(-1).at, layer.held], [20_000, 0]);
+  wait(32_000);
+  assert.deepEqual([sent.at(-1).at, layer.size], [19_500, 0]);
 });
 
-test('the package is never given a run of white space', (t) => {
+test('the sip package is never given a run of white space', (t) => {
   const {mock} = t.mock.method(sip, 'parse');
   const padding = ' \t\r\n '.repeat(500);
   const message = parse(padding + textOf({Subject: `a${padding}b`}));
@@ -132,7 +130,7 @@ test('a reply echoes compact, repeated and IPv6 Via headers whole, with rport fi
   const next = 'SIP/2.0/UDP [2001:db8::1]:5060;received=2001:db8::2';
   const invite = parse(textOf({Via: top, v: next}));
 
-  assert.equal(invite.headers.via[0].params.branch, 'z9hG4bK/1=');
+  assert.equal(invite.branch, 'z9hG4bK/1=');
   assert.equal(
     makeResponse(invite, 180).headers.via,
     `${top.replace('rport', 'received=127.0.0.1;rport=5062')}, ${next}`,
