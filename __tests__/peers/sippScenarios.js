@@ -151,18 +151,20 @@ const scenarios = {
   },
 };
 
-// Any one message may be lost, so a step waits only for those that are repeated.
+// Any one message may be lost, so a step waits only for those that are repeated,
+// and a late repeat is no fault.
 const lossyCall = {
   units: 6,
   args: [
-    '-lost',
-    20,
-    '-max_retrans',
-    12,
-    '-max_invite_retrans',
-    12,
-    '-max_non_invite_retrans',
-    12,
+    ...['-lost', 20, '-default_behaviors', 'all,-abortunexp'],
+    ...[
+      '-max_retrans',
+      12,
+      '-max_invite_retrans',
+      12,
+      '-max_non_invite_retrans',
+      12,
+    ],
   ],
   callbox: [box.dial(), maybe(180), box.isAnswered(), box.hangUp()],
   trunk: {

@@ -78,7 +78,7 @@ const reply = (status, {body, toTag = '', headers = [], attributes} = {}) =>
 
 const isHungUp = () => [expect('BYE'), reply(200)];
 
-const request = (method, {uri, from, to, seq, branch, body}) =>
+const request = (method, {uri, from, to, seq, branch, body}, attributes) =>
   send(
     [
       `${method} ${uri} SIP/2.0`,
@@ -91,7 +91,7 @@ const request = (method, {uri, from, to, seq, branch, body}) =>
       CONTACT,
     ],
     body,
-    method === 'ACK' ? {} : {retrans: 500},
+    method === 'ACK' ? {} : {retrans: 500, ...attributes},
   );
 
 /** The steps of a callbox that dials `[field0]`. */
@@ -104,8 +104,12 @@ const callboxSteps = ({
   // The INVITE, its CANCEL and the ACK of its refusal share a branch.
   const first = {uri, from, to, seq: 1, branch: 'z9hG4bK-[pid]-[call_number]'};
   const answered = {to: `${to}[peer_tag_param]`};
-  const inCall = (method, seq, body) =>
-    request(method, {uri: '[next_url]', from, ...answered, seq, body});
+  const inCall = (method, seq, body, attributes) =>
+    request(
+      method,
+      {uri: '[next_url]', from, ...answered, seq, body},
+      attributes,
+    );
 
   return {
     dial: (offer = sdp()) => [
@@ -127,7 +131,11 @@ const callboxSteps = ({
       expect(200, {must}),
       inCall('ACK', seq),
     ],
-    hangUp: (seq = 2) => [inCall('BYE', seq), expect(200)],
+    // Unless it is named, SIPp takes a repeat of the INVITE's 200 for this one.
+    hangUp: (seq = 2) => [
+      inCall('BYE', seq, null, {start_txn: 'bye'}),
+      expect(200, {response_txn: 'bye'}),
+    ],
   };
 };
 

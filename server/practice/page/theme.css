@@ -46,7 +46,7 @@ h3,
 strong,
 a,
 button,
-label[for],
+label[for='number'],
 #door-status {
   font-family: Inter-SemiBold, system-ui, sans-serif;
   font-weight: 600;
