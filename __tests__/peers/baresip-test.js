@@ -25,8 +25,8 @@ const voiceAt = (hz) => synthesize(`synth 60 sine ${hz} gain -12 pad 1.5@0.4`);
 
 const untilHeard = (softphone, hz) =>
   until(() => {
-    const latest = softphone.recording().subarray(-2000);
-    return latest.length === 2000 && strongestOf(latest, [hz]).share > 0.5;
+    const latest = softphone.recording().subarray(-800);
+    return latest.length === 800 && strongestOf(latest, [hz]).share > 0.95;
   });
 
 const untilEvent = (softphone, type) => until(() => softphone.events(type)[0]);
