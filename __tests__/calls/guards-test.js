@@ -175,13 +175,13 @@ describe('guards', {concurrency: 4}, () => {
     'G4: when the log cannot be written, the callbox gets 503 and the door stays shut',
     {},
     async (scene) => {
-      const {schema} = scene.server.db;
+      const {db} = scene.server;
       await scene.armKey();
-      await schema.renameTable('entries', 'entries_away');
+      await db.schema.renameTable('entries', 'entries_away');
       await scene.expectRefusal(503);
       assert.equal(scene.wire.received(200).length + scene.lines.length, 0);
 
-      await scene.server.db.schema.renameTable('entries_away', 'entries');
+      await db.schema.renameTable('entries_away', 'entries');
       await expectDoorToOpen(scene);
       await scene.expectLog({outcome: 'opened'});
     },
@@ -192,10 +192,7 @@ describe('guards', {concurrency: 4}, () => {
     {timings: {admitMs: 300}},
     async (scene) => {
       await scene.armKey();
-      await scene.server.db.transaction(async (holder) => {
-        await holder('units').update({label: 'Held'});
-        await scene.expectRefusal(503);
-      });
+      await scene.whileDatabaseHangs(() => scene.expectRefusal(503));
 
       await scene.expectLog({outcome: 'failed'});
       assert.equal(scene.wire.received(200).length, 0);

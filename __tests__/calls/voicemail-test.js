@@ -141,6 +141,7 @@ describe('voicemail', {concurrency: 6}, () => {
       const [callbox, person, other] = await scene.buzz(2);
       await answerAt(LATE_MS, person, 'talk');
       await reaches(other, 'ended');
+      await scene.expectLog(voicemail);
       await listenFor(callbox, 500);
 
       person.pressKey('9');

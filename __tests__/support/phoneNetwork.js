@@ -141,6 +141,13 @@ class Scene {
     });
   }
 
+  whileDatabaseHangs(act) {
+    return this.server.db.transaction(async (holder) => {
+      await holder('units').update({label: 'Held'});
+      await act();
+    });
+  }
+
   /** The visitor buzzes, and talks from the moment that the call is answered. */
   async dial({number = this.unit.phoneNumber, ...options} = {}) {
     const callbox = await this.carrier.dial(number, {

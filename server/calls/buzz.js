@@ -63,9 +63,7 @@ async function forward(context, {callbox, facts, entry, startedAt}) {
   const {unit, callerId} = facts;
   const call = new ForwardedCall(context, {callbox, unit, callerId, lines});
   events.emit('ringing', {seconds: (performance.now() - startedAt) / 1000});
-  call.once('connected', (phone) =>
-    buzzes.update(entry, {outcome: 'answered', phone}),
-  );
+  call.on('news', (changes) => buzzes.update(entry, changes));
   const [ending] = await once(call, 'ended');
   for (const {phone, result} of call.legs) {
     if (result) buzzes.notePhoneResult(phone, result);

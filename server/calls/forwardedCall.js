@@ -18,7 +18,7 @@ const isIn =
  * trial, while the others ring on. In `closing` no phone rings any more, but an
  * answer that is being judged or is bridged goes on.
  *
- * Emits 'connected' (phone), then 'ended' with the log entry's last values.
+ * Emits 'news' with changes to the log entry, then 'ended' with its last values.
  */
 class ForwardedCall extends EventEmitter {
   /** @type {'ringing' | 'closing' | 'connected' | 'ended'} */
@@ -71,7 +71,7 @@ class ForwardedCall extends EventEmitter {
     if (this.#bridged?.state === 'person') return this.#connect(this.#bridged);
     const person = this.legs.find(isIn('person'));
     if (person) return this.#connect(person);
-    if (this.#bridged) return;
+    if (this.#bridged) return this.#reportVoicemail();
 
     const late = this.legs
       .filter(isIn('judging'))
@@ -100,11 +100,21 @@ class ForwardedCall extends EventEmitter {
     }
   }
 
+  /** The bridge stays, since it may be a person in a loud street, whose key still counts. */
+  #reportVoicemail() {
+    if (this.state !== 'closing' || this.legs.some(isIn('judging'))) return;
+    this.emit('news', {kind: 'missed_call', outcome: 'voicemail'});
+  }
+
   #connect(winner) {
     this.state = 'connected';
     clearTimeout(this.#ringTimer);
     winner.takeAsPerson();
-    this.emit('connected', winner.phone);
+    this.emit('news', {
+      kind: 'forwarded_call',
+      outcome: 'answered',
+      phone: winner.phone,
+    });
     if (winner !== this.#bridged) this.#bridge(winner);
     for (const leg of this.legs) if (leg !== winner) leg.hangUp();
   }
