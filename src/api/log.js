@@ -9,12 +9,16 @@ const logKey = (unitId) => ['log', unitId];
 const entriesOf = ({pages}) => pages.flatMap(({items}) => items);
 
 /** The unit's entries, newest first, as one list that `fetchNextPage` extends. `kind` filters it. */
-const useLog = (unitId, kind) =>
+const useLog = (unitId, kind = 'all') =>
   useInfiniteQuery({
-    queryKey: [...logKey(unitId), kind ?? 'all'],
+    queryKey: [...logKey(unitId), kind],
     queryFn: ({pageParam}) =>
       request('get', `/units/${unitId}/log`, undefined, {
-        params: {before: pageParam, limit: limits.logPage, type: kind},
+        params: {
+          before: pageParam,
+          limit: limits.logPage,
+          type: kind === 'all' ? undefined : kind,
+        },
       }),
     initialPageParam: null,
     getNextPageParam: ({next}) => next,

@@ -7,25 +7,25 @@ import Loaded from './Loaded';
 import PageList from './PageList';
 import RefreshError from './RefreshError';
 
-const Slice = memo(function Slice({item, isFirst, isLast, renderRow}) {
+const Slice = memo(function Slice({item, above, isLast, renderRow}) {
   const colors = useColors();
   return (
     <View
       style={[
         styles.slice,
         {backgroundColor: colors.card, borderTopColor: colors.line},
-        isFirst ? styles.first : styles.later,
+        above ? styles.later : styles.first,
         isLast && styles.last,
       ]}
     >
-      {renderRow(item)}
+      {renderRow(item, above)}
     </View>
   );
 });
 
 /**
  * A page that shows a query's list as one Card of any length. Only rows near the screen are drawn,
- * and a row is drawn again only when its item or `renderRow` changes. Other props go to the FlatList.
+ * and a row is drawn again only when `renderRow(item, above)` or its arguments change. Other props go to the FlatList.
  */
 const CardList = ({
   query,
@@ -40,7 +40,7 @@ const CardList = ({
     renderItem={({item, index}) => (
       <Slice
         item={item}
-        isFirst={index === 0}
+        above={items[index - 1]}
         isLast={index === items.length - 1}
         renderRow={renderRow}
       />

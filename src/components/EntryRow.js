@@ -32,11 +32,12 @@ const describeEntry = ({kind, outcome, sourceName, durationSec}, t) => {
 };
 
 /** One entry of the log. `timeZone` is its unit's. */
-const EntryRow = ({entry, timeZone}) => {
+const EntryRow = ({entry, timeZone, withDay = true}) => {
   const {t} = useTranslation();
   const dates = useDates(timeZone);
   const {title, detail} = describeEntry(entry, t);
-  const day = dates.isToday(entry.at) ? '' : `${dates.day(entry.at)}, `;
+  const day =
+    withDay && !dates.isToday(entry.at) ? `${dates.day(entry.at)}, ` : '';
 
   return (
     <Row {...looks[entry.kind]} title={title}>

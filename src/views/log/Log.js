@@ -4,16 +4,18 @@ import {useTranslation} from 'react-i18next';
 import {useLog} from '../../api/log';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
-import EntryRow from '../../components/EntryRow';
 import LogFilter from './LogFilter';
 import LogFooter from './LogFooter';
+import LogRow from './LogRow';
 
 const Log = ({unit: {id, timeZone}}) => {
   const {t} = useTranslation();
-  const [kind, setKind] = useState();
+  const [kind, setKind] = useState('all');
   const log = useLog(id, kind);
   const renderRow = useCallback(
-    (entry) => <EntryRow entry={entry} timeZone={timeZone} />,
+    (entry, above) => (
+      <LogRow entry={entry} above={above} timeZone={timeZone} />
+    ),
     [timeZone],
   );
 
@@ -25,6 +27,7 @@ const Log = ({unit: {id, timeZone}}) => {
 
   return (
     <CardList
+      testID="log"
       query={log}
       renderRow={renderRow}
       header={<LogFilter kind={kind} timeZone={timeZone} onChange={setKind} />}
@@ -32,7 +35,7 @@ const Log = ({unit: {id, timeZone}}) => {
         <EmptyState
           icon="history"
           title={t('log.empty')}
-          text={t(kind ? 'log.emptyFiltered' : 'log.about')}
+          text={t(kind === 'all' ? 'log.about' : 'log.emptyFiltered')}
         />
       }
       ListFooterComponent={log.hasNextPage && <LogFooter log={log} />}

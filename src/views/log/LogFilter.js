@@ -1,26 +1,37 @@
 import {useTranslation} from 'react-i18next';
 
-import Choices from '../../components/Choices';
+import Card from '../../components/Card';
+import PickerRow from '../../components/PickerRow';
 import ZoneNote from '../windows/ZoneNote';
 
-const kinds = ['forwarded_call', 'missed_call', 'fob_entry', 'schedule_entry'];
+const kinds = [
+  'all',
+  'forwarded_call',
+  'missed_call',
+  'fob_entry',
+  'schedule_entry',
+];
 
-/** With no `kind`, all entries show. */
 const LogFilter = ({kind, timeZone, onChange}) => {
   const {t} = useTranslation();
-  const options = [undefined, ...kinds].map((value) => ({
+  const options = kinds.map((value) => ({
     value,
-    label: t(`log.filters.${value ?? 'all'}`),
+    label: t(`log.filters.${value}`),
   }));
 
   return (
     <>
-      <Choices
-        label={t('log.filter')}
-        options={options}
-        value={kind}
-        onChange={onChange}
-      />
+      <Card>
+        <PickerRow
+          title={t('log.filter')}
+          detail={undefined}
+          aside={t(`log.filters.${kind}`)}
+          endIcon="chevron-down"
+          options={options}
+          value={kind}
+          onPick={onChange}
+        />
+      </Card>
       <ZoneNote timeZone={timeZone} />
     </>
   );

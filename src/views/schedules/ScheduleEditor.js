@@ -9,6 +9,7 @@ import FormPage from '../../components/form/FormPage';
 import SwitchField from '../../components/form/SwitchField';
 import TextField from '../../components/form/TextField';
 import useServerForm from '../../hooks/useServerForm';
+import useToast from '../../hooks/useToast';
 import WindowFields from '../windows/WindowFields';
 import {nextHour, windowValues} from '../windows/windowValues';
 
@@ -17,15 +18,23 @@ const newSchedule = {name: '', type: 'weekly', enabled: true};
 const ScheduleEditor = ({unit, schedule = newSchedule}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const showToast = useToast();
   const saveSchedule = useSaveSchedule(unit.id);
   const deleteSchedule = useDeleteSchedule(unit.id);
   const {id, name, enabled} = schedule;
+
+  const onSaved = (saved) => {
+    navigation.goBack();
+    if (!id && !saved.enabled) {
+      showToast(t('schedules.savedEnded'));
+    }
+  };
 
   const form = useServerForm({
     schema: scheduleSchema,
     defaultValues: {name, enabled, ...windowValues(schedule)},
     save: (values) => saveSchedule.mutateAsync({id, ...values}),
-    onSaved: () => navigation.goBack(),
+    onSaved,
   });
 
   const suggestNextHour = (type) => {

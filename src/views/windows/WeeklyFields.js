@@ -35,6 +35,7 @@ const WeeklyFields = () => {
     <>
       <ChoiceField
         multiple
+        tight
         name="days"
         label={t('windows.fields.days')}
         options={dayOptions(i18n.language)}

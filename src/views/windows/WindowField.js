@@ -12,14 +12,16 @@ const relatedFields = {
   startTime: ['endTime'],
 };
 
+// An optional date needs room for its Clear button, so on a phone it gets a line to itself.
 const leastWidth = {field: 150, optional: 220};
 
 /** One of a window's dates or times. Its name gives its label and its picker. */
 const WindowField = ({name, optional = false, ...props}) => {
   const {t} = useTranslation();
-  const {isCramped} = useLayout();
+  const {isCramped, isWide} = useLayout();
   const label = t(`windows.fields.${name}`);
-  const flexBasis = leastWidth[optional ? 'optional' : 'field'] * textScale;
+  const flexBasis =
+    leastWidth[optional && !isWide ? 'optional' : 'field'] * textScale;
 
   return (
     <DateTimeField

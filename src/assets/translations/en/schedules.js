@@ -8,6 +8,7 @@ export default {
   name: 'Name',
   nameHint: 'Shown in the log, like “Deliveries”.',
   type: 'Type',
+  savedEnded: 'Saved. This time has passed, so the schedule is disabled.',
   status: {open: 'On now', enabled: 'Enabled', disabled: 'Disabled'},
   delete: {
     action: 'Delete schedule',

@@ -3,13 +3,13 @@ export default {
   about:
     'Chaque appel et chaque entrée par clé ou par horaire paraît ici en direct.',
   emptyFiltered: 'Il n’y en a aucune de ce type.',
-  filter: 'Filtrer par type',
+  filter: 'Filtrer',
   filters: {
-    all: 'Tout',
-    forwarded_call: 'Renvoyés',
-    missed_call: 'Manqués',
-    fob_entry: 'Clé',
-    schedule_entry: 'Horaire',
+    all: 'Toutes les entrées',
+    forwarded_call: 'Appels renvoyés',
+    missed_call: 'Appels manqués',
+    fob_entry: 'Entrées par clé',
+    schedule_entry: 'Entrées par horaire',
   },
   older: 'Voir les entrées plus anciennes',
 };

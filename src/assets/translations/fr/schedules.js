@@ -8,6 +8,7 @@ export default {
   name: 'Nom',
   nameHint: 'Paraît dans le journal, par exemple «\u00a0Livraisons\u00a0».',
   type: 'Type',
+  savedEnded: 'Enregistré. Ce moment est passé\u00a0: l’horaire est désactivé.',
   status: {open: 'En cours', enabled: 'Activé', disabled: 'Désactivé'},
   delete: {
     action: 'Supprimer l’horaire',
