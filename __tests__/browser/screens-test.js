@@ -5,6 +5,7 @@ import {before, describe, test} from 'node:test';
 import {frontDesk, roommate, useApp} from '../support/app.js';
 import {assertAccessible, skip} from '../support/browser.js';
 import {addUnit, signUp} from '../support/client.js';
+import {entryScenes} from '../support/entries.js';
 import {until} from '../support/server.js';
 
 const looks = {
@@ -97,11 +98,11 @@ const settle = async (page) => {
 describe('every screen', {skip}, () => {
   const app = useApp();
   let account;
-  let units;
+  let scenes;
 
   before(async () => {
     account = await signUp(app.server);
-    units = {
+    const units = {
       busy: await addUnit(account, {
         label: 'Apt 4B, 120 Main St',
         phones: [roommate, frontDesk],
@@ -120,6 +121,10 @@ describe('every screen', {skip}, () => {
       managerTold: true,
     });
     await account.delete(`/units/${units.cancelled.id}/plan`);
+    scenes = {
+      ...signedInScenes(units),
+      ...(await entryScenes(app.server, account, units)),
+    };
     app.server.practice.setPhoneMode(frontDesk.number, 'busy');
     await app.buzz(units.busy, [roommate]);
     app.server.practice.answer(roommate.number);
@@ -127,7 +132,7 @@ describe('every screen', {skip}, () => {
     app.server.practice.hangUpCallbox();
   });
 
-  async function visit(t, lookName, scenes, signedInAs) {
+  async function visit(t, lookName, visited, signedInAs) {
     const {textSize, ...look} = looks[lookName];
     const page = await app.open(t, '', {account: signedInAs, ...look});
     if (textSize) {
@@ -137,7 +142,7 @@ describe('every screen', {skip}, () => {
       });
     }
 
-    for (const [name, [path, ...buttons]] of Object.entries(scenes)) {
+    for (const [name, [path, ...buttons]] of Object.entries(visited)) {
       await page.goto(`${app.server.url}/app/${path}`);
       for (const button of buttons) {
         await page.hit(button);
@@ -163,6 +168,6 @@ describe('every screen', {skip}, () => {
     test(`is accessible and fits, signed out: ${look}`, (t) =>
       visit(t, look, signedOutScenes));
     test(`is accessible and fits, signed in: ${look}`, (t) =>
-      visit(t, look, signedInScenes(units), account));
+      visit(t, look, scenes, account));
   }
 });
