@@ -41,6 +41,7 @@ export default defineConfig(({mode}) => ({
         find: /^@react-native-vector-icons\/material-design-icons$/,
         replacement: here('MaterialIcon.js'),
       },
+      {find: /^\.\/exports\/BackHandler$/, replacement: here('BackHandler.js')},
       // The same rules as the server's, for five years either side of the release.
       {
         find: /^moment-timezone$/,

@@ -79,6 +79,7 @@ const fonts = ({sources}) => {
   let glyphs;
   let faces;
   const isBuild = () => config.command === 'build';
+  const fontRules = () => faces.map(fontFace).join('');
 
   return {
     name: 'fonts',
@@ -106,10 +107,16 @@ const fonts = ({sources}) => {
         const asset = this.emitFile({type: 'asset', name, source});
         face.url = config.base + this.getFileName(asset);
       }
+      // For the practice page, which has no build of its own.
+      this.emitFile({
+        type: 'asset',
+        fileName: 'fonts.css',
+        source: fontRules(),
+      });
     },
     transformIndexHtml: () => [
       ...faces.filter((face) => isBuild() && !face.onDemand).map(preload),
-      {tag: 'style', children: faces.map(fontFace).join(''), injectTo: 'head'},
+      {tag: 'style', children: fontRules(), injectTo: 'head'},
     ],
   };
 };
