@@ -1,3 +1,4 @@
+import {transactCompiled} from './compiledQueries.js';
 import {isPostgres} from './database.js';
 
 /**
@@ -6,7 +7,7 @@ import {isPostgres} from './database.js';
  * it must touch nothing but the database.
  */
 function shareCommits(db) {
-  const alone = (work) => db.transaction(work);
+  const alone = (work) => transactCompiled(db, work);
   if (isPostgres(db)) {
     return alone;
   }
@@ -17,10 +18,10 @@ function shareCommits(db) {
     const jobs = waiting;
     waiting = [];
     try {
-      const results = await alone(async (trx) => {
+      const results = await alone(async (run) => {
         const done = [];
         for (const {work} of jobs) {
-          done.push(await work(trx));
+          done.push(await work(run));
         }
         return done;
       });

@@ -1,6 +1,3 @@
-import {mkdirSync} from 'node:fs';
-import {dirname} from 'node:path';
-
 const STATEMENTS_KEPT = 500;
 
 function keepStatements(connection) {
@@ -31,16 +28,11 @@ function setUp(connection, done) {
   }
 }
 
-function sqliteConfig(filename) {
-  if (filename !== ':memory:') {
-    mkdirSync(dirname(filename), {recursive: true, mode: 0o700});
-  }
-  return {
-    client: 'better-sqlite3',
-    connection: {filename},
-    useNullAsDefault: true,
-    pool: {min: 1, max: 1, afterCreate: setUp},
-  };
-}
+const sqliteConfig = (filename) => ({
+  client: 'better-sqlite3',
+  connection: {filename},
+  useNullAsDefault: true,
+  pool: {min: 1, max: 1, afterCreate: setUp},
+});
 
 export {sqliteConfig};

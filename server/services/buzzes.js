@@ -2,7 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {SECOND} from '../../rules/time.js';
 import {now} from '../clock.js';
 import {shareCommits} from '../db/sharedCommits.js';
-import {lockUnitByNumber, readBuzzFacts} from './buzzFacts.js';
+import {compileBuzzQueries, readBuzzFacts} from './buzzQueries.js';
 import {presentEntry} from './log.js';
 import {unitChanges} from './unitChanges.js';
 
@@ -20,6 +20,7 @@ const LIVE_OUTCOMES = ['ringing', 'opened'];
 function createBuzzes(context) {
   const {db, bus, unitViews, notifications, serverId, logger} = context;
   const transact = shareCommits(db);
+  const queries = compileBuzzQueries(db);
   const unitNews = unitChanges(context, 'unit');
   const phoneNews = unitChanges(context, 'phones');
   const unsaved = new Set();
@@ -36,7 +37,7 @@ function createBuzzes(context) {
   }
 
   async function insertEntry(
-    trx,
+    run,
     unit,
     {now: at, callerId},
     {kind, outcome, key, schedule},
@@ -54,9 +55,9 @@ function createBuzzes(context) {
       durationSec: 0,
       liveOn: LIVE_OUTCOMES.includes(outcome) ? serverId : null,
     };
-    const [{id}] = await trx('entries').insert(row).returning('id');
+    const [{id}] = await run(queries.addEntry, row);
     if (!unit.firstBuzzAt) {
-      await trx('units').where({id: unit.id}).update({firstBuzzAt: at});
+      await run(queries.noteFirstBuzz, row);
     }
     return {id, row: {...row, id}, unit, saved: Promise.resolve()};
   }
@@ -68,8 +69,8 @@ function createBuzzes(context) {
    *   unit has the number; no entry if a busy one was logged in the last minute
    */
   async function admit({number, callerId}, decide) {
-    const admitted = await transact(async (trx) => {
-      const unit = await lockUnitByNumber(trx, number);
+    const admitted = await transact(async (run) => {
+      const [unit] = await run(queries.lockUnit, {phoneNumber: number});
       if (!unit) {
         return null;
       }
@@ -78,7 +79,7 @@ function createBuzzes(context) {
         now: at,
         callerId,
         unit: {...unit, planStatus: unitViews.statusOf(unit, at)},
-        ...(await readBuzzFacts(trx, unit.id, at)),
+        ...(await readBuzzFacts(run, queries, unit.id, at)),
       };
       const decision = decide(facts);
       const repeatsBusy = decision.outcome === 'busy' && facts.busyLoggedLately;
@@ -87,7 +88,7 @@ function createBuzzes(context) {
         decision,
         entry: repeatsBusy
           ? null
-          : await insertEntry(trx, unit, facts, decision),
+          : await insertEntry(run, unit, facts, decision),
       };
     });
     if (admitted?.entry) {
@@ -107,16 +108,19 @@ function createBuzzes(context) {
   }
 
   /** A call goes on while the database is away, so its result waits until it can be stored. */
-  async function storeEventually(id, changes) {
+  async function storeEventually(row) {
     for (;;) {
       try {
-        return await transact((trx) =>
-          trx('entries').where({id}).update(changes),
+        return (
+          (await transact((run) => run(queries.updateEntry, row))).length > 0
         );
       } catch (err) {
-        logger.warn({err, entryId: id}, 'a log entry could not be updated yet');
+        logger.warn(
+          {err, callId: row.id},
+          'a log entry could not be updated yet',
+        );
         if (stopping) {
-          return 0;
+          return false;
         }
         await sleep(SECOND);
       }
@@ -135,7 +139,8 @@ function createBuzzes(context) {
    */
   function update(entry, {kind, outcome, phone, durationSec, ended}) {
     const before = entry.row;
-    const changes = {
+    const after = {
+      ...before,
       kind: kind ?? before.kind,
       outcome: outcome ?? before.outcome,
       durationSec: durationSec ?? before.durationSec,
@@ -145,11 +150,11 @@ function createBuzzes(context) {
       }),
       ...(ended && {liveOn: null}),
     };
-    const after = {...before, ...changes};
+
     entry.row = after;
     entry.saved = track(
       entry.saved.then(async () => {
-        if (await storeEventually(entry.id, changes)) {
+        if (await storeEventually(after)) {
           const isNews =
             after.outcome !== before.outcome ||
             after.answeredBy !== before.answeredBy;
@@ -172,11 +177,13 @@ function createBuzzes(context) {
     if (result === lastResult && !always) {
       return;
     }
-    const changed = transact((trx) =>
-      trx('phones')
-        .where({id, number})
-        .update({lastResult: result, lastResultAt: now()})
-        .returning('unitId'),
+    const changed = transact((run) =>
+      run(queries.notePhoneResult, {
+        id,
+        number,
+        lastResult: result,
+        lastResultAt: now(),
+      }),
     );
     await track(
       changed

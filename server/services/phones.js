@@ -112,4 +112,4 @@ function createPhones(context) {
   return {allowTestRing, create, list, remove, reorder, update};
 }
 
-export {createPhones, phonesOf};
+export {createPhones};

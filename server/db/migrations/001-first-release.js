@@ -141,7 +141,7 @@ const unitTables = (schema, db) =>
       table.text('status').notNullable();
       table.bigInteger('armedUntil');
       table.bigInteger('createdAt').notNullable();
-      table.index(['unitId', 'armedUntil']);
+      table.index(['unitId', 'status', 'armedUntil']);
       table.index(['status', 'endsAt']);
     })
     .createTable('schedules', (table) => {
@@ -168,7 +168,7 @@ const unitTables = (schema, db) =>
       table.text('sourceName');
       table.integer('durationSec').notNullable();
       table.text('liveOn'); // the server that holds the call, until it ends
-      table.index(['unitId', 'id']);
+      table.index(['unitId', 'id', 'at']);
       table.index(['unitId', 'kind', 'id']);
       table.index(['unitId'], 'entries_live', {
         predicate: db.whereNotNull('liveOn'),

@@ -1,0 +1,76 @@
+// The path that every call takes. Building a query and a transaction in Knex costs several times
+// what running them does, so these queries are built once and then handed to the driver.
+import {isPostgres} from './database.js';
+
+/**
+ * @typedef {{sql: string, name?: string, bind: (values: object) => unknown[]}} CompiledQuery
+ * @typedef {(query: CompiledQuery, values?: object) => Promise<object[]> | object[]} Run
+ */
+
+const SLOT = '\0';
+const slots = new Proxy({}, {get: (_, name) => SLOT + name});
+
+/**
+ * @param {Record<string, (slots: object) => object>} builders each gives a Knex query, with
+ *   `slots.unitId` wherever the value named `unitId` will go
+ * @returns {Record<string, CompiledQuery>}
+ */
+function compileQueries(builders) {
+  const compile = ([name, build]) => {
+    const {sql, bindings} = build(slots).toSQL().toNative();
+    const readers = bindings.map((binding) => {
+      const slot = String(binding).startsWith(SLOT) && binding.slice(1);
+      // SQLite takes no booleans, and PostgreSQL takes 0 and 1 for them.
+      const constant = typeof binding === 'boolean' ? Number(binding) : binding;
+      return slot ? (values) => values[slot] : () => constant;
+    });
+    return [
+      name,
+      {name, sql, bind: (values) => readers.map((read) => read(values))},
+    ];
+  };
+  return Object.fromEntries(Object.entries(builders).map(compile));
+}
+
+const runOnPostgres =
+  (connection) =>
+  async ({name, sql, bind}, values) =>
+    (await connection.query({name, text: sql, values: bind(values)})).rows;
+
+const runOnSqlite =
+  (connection) =>
+  ({sql, bind}, values) => {
+    const statement = connection.prepare(sql);
+    if (statement.reader) {
+      return statement.all(bind(values));
+    }
+    statement.run(bind(values));
+    return [];
+  };
+
+const [BEGIN, COMMIT, ROLLBACK] = ['BEGIN;', 'COMMIT;', 'ROLLBACK;'].map(
+  (sql) => ({sql, bind: () => []}),
+);
+
+/** @param {(run: Run) => Promise<any>} work */
+async function transactCompiled(db, work) {
+  const connection = await db.client.acquireConnection();
+  const run = (isPostgres(db) ? runOnPostgres : runOnSqlite)(connection);
+  try {
+    await run(BEGIN);
+    const result = await work(run);
+    await run(COMMIT);
+    return result;
+  } catch (error) {
+    try {
+      await run(ROLLBACK);
+    } catch {
+      // The failure has already ended the transaction, or the connection.
+    }
+    throw error;
+  } finally {
+    db.client.releaseConnection(connection);
+  }
+}
+
+export {compileQueries, transactCompiled};
