@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
+import {connect} from 'node:net';
 import {after, test} from 'node:test';
 import * as v from 'valibot';
 import {listOf, replies} from '../../server/http/replies.js';
@@ -159,4 +161,14 @@ test('a broken request gets a clear error in the usual shape', async () => {
   );
   await assertRefused(owner.get('/units/%00'), 404, 'not_found');
   await assertRefused(owner.get('/units/%zz'), 400, 'bad_request');
+});
+
+test('a connection that never sends a request does not keep the server from stopping', async () => {
+  const stopping = await startTestServer();
+  const spare = connect(new URL(stopping.url).port, '127.0.0.1');
+  await once(spare, 'connect');
+  await bodyOf(clientFor(stopping).get('/health'));
+  const stopped = stopping.stop();
+  await until(() => spare.closed, 20_000);
+  await stopped;
 });

@@ -16,6 +16,8 @@ import {unitListRoutes} from './routes/unitLists.js';
 import {unitRoutes} from './routes/units.js';
 import {serveWebApp} from './webApp.js';
 
+const LAST_REQUESTS_MS = 2 * SECOND;
+
 const securityHeaders = ({sentryDsn}) => ({
   contentSecurityPolicy: {
     useDefaults: false,
@@ -48,6 +50,16 @@ async function logRequest(request, reply) {
   );
 }
 
+// Browsers open spare connections that never send a request, and closing would wait a minute for them.
+function cutConnectionsOnClose(app) {
+  app.addHook('preClose', async () => {
+    setTimeout(
+      () => app.server.closeAllConnections(),
+      LAST_REQUESTS_MS,
+    ).unref();
+  });
+}
+
 async function signedInRoutes(app, parts) {
   app.decorateRequest('user', null);
   app.addHook('onRequest', requireUser(parts.services.sessions));
@@ -70,6 +82,7 @@ async function createHttpApp(parts) {
     frameworkErrors: replyWithError,
   });
   readBodies(app);
+  cutConnectionsOnClose(app);
   app.setErrorHandler(replyWithError);
   app.addHook('onResponse', logRequest);
 
