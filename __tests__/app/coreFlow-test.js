@@ -1,28 +1,11 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {setConnected} from '@react-native-community/netinfo';
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, render, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
 import Root from '../../index';
+import {control, enter, hit, sees} from '../../mocks/userActions';
 import {loadToken} from '../../src/native/tokenStorage';
-
-const sees = async (words) => (await screen.findAllByText(words)).at(-1);
-const control = async (name, role = 'button') =>
-  (await screen.findAllByRole(role, {name})).at(-1);
-const enter = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-const hit = async (name, role) => {
-  await waitFor(async () => expect(await control(name, role)).toBeEnabled());
-  await userEvent.press(await control(name, role));
-};
 
 const addPhone = async (name, number) => {
   await hit('Add phone');

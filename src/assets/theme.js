@@ -48,7 +48,7 @@ const dark = {
   warning: '#43330B',
   onWarning: '#F8DB94',
   danger: '#4D1B1B',
-  onDanger: '#FFB3AE',
+  onDanger: '#FF8F99',
 };
 
 /** Welcome and its picture keep these in both schemes. */

@@ -3,7 +3,8 @@ import {TouchableRipple} from 'react-native-paper';
 
 import {sizes} from '../assets/theme';
 
-const pressedColor = 'rgba(128, 96, 84, 0.18)';
+// Any darker, and a hovered link on the page colour falls under 4.5:1.
+const pressedColor = 'rgba(128, 96, 84, 0.12)';
 
 /** Anything that can be tapped: large enough for a thumb, and it shows the press. `style` shapes it; `contentStyle` lays out its children. */
 const Touchable = ({
