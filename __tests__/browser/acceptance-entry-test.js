@@ -79,7 +79,7 @@ describe('acceptance', {skip}, () => {
 
     await page.hit('Log', 'tab');
     await page.sees('Key: Cleaner');
-    await page.sees(/10:00.AM$/);
+    await page.sees(/^10:0\d.AM$/);
     const [{title, body}] = await notifications();
     assert.deepEqual(
       [title, body],

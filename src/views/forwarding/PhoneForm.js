@@ -4,11 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {formatAsTyped, formatPhoneNumber} from '../../../rules/phoneNumbers';
 import {phoneFormSchema} from '../../../rules/schemas';
 import {useDeletePhone, usePhones, useSavePhone} from '../../api/phones';
-import Card from '../../components/Card';
-import ConfirmRow from '../../components/ConfirmRow';
 import LoadedItem from '../../components/LoadedItem';
 import Screen from '../../components/Screen';
 import FormPage from '../../components/form/FormPage';
+import RemoveRow from '../../components/form/RemoveRow';
 import SwitchField from '../../components/form/SwitchField';
 import TextField from '../../components/form/TextField';
 import useServerForm from '../../hooks/useServerForm';
@@ -41,11 +40,6 @@ const PhoneFields = ({unitId, phone, phones}) => {
     onSaved: () => navigation.goBack(),
   });
 
-  const leaveDeleted = () => {
-    form.reset();
-    navigation.goBack();
-  };
-
   return (
     <FormPage form={form}>
       <TextField
@@ -71,24 +65,21 @@ const PhoneFields = ({unitId, phone, phones}) => {
         hint={t('forwarding.form.confirmAnswerHint')}
       />
       {phone && (
-        <Card>
-          <ConfirmRow
-            title={t('forwarding.delete.action')}
-            endIcon="trash-can-outline"
-            dialog={{
-              title: t('forwarding.delete.title', {name: phone.name}),
-              text: t(
-                others.length > 0
-                  ? 'forwarding.delete.text'
-                  : 'forwarding.delete.lastText',
-              ),
-              confirmLabel: t('common.delete'),
-            }}
-            mutation={deletePhone}
-            variables={phone.id}
-            onDone={leaveDeleted}
-          />
-        </Card>
+        <RemoveRow
+          title={t('forwarding.delete.action')}
+          endIcon="trash-can-outline"
+          dialog={{
+            title: t('forwarding.delete.title', {name: phone.name}),
+            text: t(
+              others.length > 0
+                ? 'forwarding.delete.text'
+                : 'forwarding.delete.lastText',
+            ),
+            confirmLabel: t('common.delete'),
+          }}
+          mutation={deletePhone}
+          variables={phone.id}
+        />
       )}
     </FormPage>
   );

@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {keySchema} from '../../../rules/schemas';
 import {useRevokeKey, useSaveKey} from '../../api/keys';
-import Card from '../../components/Card';
-import ConfirmRow from '../../components/ConfirmRow';
 import FormPage from '../../components/form/FormPage';
+import RemoveRow from '../../components/form/RemoveRow';
 import TextField from '../../components/form/TextField';
 import Notice from '../../components/Notice';
 import useServerForm from '../../hooks/useServerForm';
@@ -42,11 +41,6 @@ const KeyEditor = ({unit, virtualKey = newKey}) => {
     onSaved,
   });
 
-  const leave = () => {
-    form.reset();
-    navigation.goBack();
-  };
-
   return (
     <FormPage form={form} submitLabel={id ? undefined : t('keys.create')}>
       {status === 'expired' && <Notice text={t('keys.expiredNote')} />}
@@ -68,20 +62,17 @@ const KeyEditor = ({unit, virtualKey = newKey}) => {
         <KeyLink url={url} onShare={() => shareKey(virtualKey)} />
       )}
       {id && (
-        <Card>
-          <ConfirmRow
-            title={t('keys.revoke.action')}
-            endIcon="key-remove"
-            mutation={revokeKey}
-            variables={id}
-            dialog={{
-              title: t('keys.revoke.title'),
-              text: t('keys.revoke.text', {name: holderName}),
-              confirmLabel: t('keys.revoke.confirm'),
-            }}
-            onDone={leave}
-          />
-        </Card>
+        <RemoveRow
+          title={t('keys.revoke.action')}
+          endIcon="key-remove"
+          mutation={revokeKey}
+          variables={id}
+          dialog={{
+            title: t('keys.revoke.title'),
+            text: t('keys.revoke.text', {name: holderName}),
+            confirmLabel: t('keys.revoke.confirm'),
+          }}
+        />
       )}
     </FormPage>
   );

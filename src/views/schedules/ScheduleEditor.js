@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {scheduleSchema} from '../../../rules/schemas';
 import {useDeleteSchedule, useSaveSchedule} from '../../api/schedules';
-import Card from '../../components/Card';
-import ConfirmRow from '../../components/ConfirmRow';
 import FormPage from '../../components/form/FormPage';
+import RemoveRow from '../../components/form/RemoveRow';
 import SwitchField from '../../components/form/SwitchField';
 import TextField from '../../components/form/TextField';
 import useServerForm from '../../hooks/useServerForm';
@@ -48,11 +47,6 @@ const ScheduleEditor = ({unit, schedule = newSchedule}) => {
     }
   };
 
-  const leave = () => {
-    form.reset();
-    navigation.goBack();
-  };
-
   return (
     <FormPage form={form}>
       <TextField
@@ -70,20 +64,17 @@ const ScheduleEditor = ({unit, schedule = newSchedule}) => {
       {id && (
         <>
           <SwitchField name="enabled" label={t('schedules.status.enabled')} />
-          <Card>
-            <ConfirmRow
-              title={t('schedules.delete.action')}
-              endIcon="trash-can-outline"
-              mutation={deleteSchedule}
-              variables={id}
-              dialog={{
-                title: t('schedules.delete.title'),
-                text: t('schedules.delete.text', {name}),
-                confirmLabel: t('schedules.delete.confirm'),
-              }}
-              onDone={leave}
-            />
-          </Card>
+          <RemoveRow
+            title={t('schedules.delete.action')}
+            endIcon="trash-can-outline"
+            mutation={deleteSchedule}
+            variables={id}
+            dialog={{
+              title: t('schedules.delete.title'),
+              text: t('schedules.delete.text', {name}),
+              confirmLabel: t('schedules.delete.confirm'),
+            }}
+          />
         </>
       )}
     </FormPage>
