@@ -9,7 +9,6 @@ const BATCH = 1000;
 
 /** Fails while any other process has the file open, and keeps them out from here on. */
 async function takeAlone(source, file) {
-  await source.raw('pragma busy_timeout = 0');
   await source.raw('pragma locking_mode = exclusive');
   await source
     .transaction(async () => {})

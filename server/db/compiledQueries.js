@@ -4,7 +4,7 @@ import {isPostgres} from './database.js';
 
 /**
  * @typedef {{sql: string, name?: string, bind: (values: object) => unknown[]}} CompiledQuery
- * @typedef {(query: CompiledQuery, values?: object) => Promise<object[]> | object[]} Run
+ * @typedef {(query: CompiledQuery, values?: object) => Promise<object[]>} Run
  */
 
 const SLOT = '\0';
@@ -39,12 +39,12 @@ const runOnPostgres =
 
 const runOnSqlite =
   (connection) =>
-  ({sql, bind}, values) => {
+  async ({sql, bind}, values) => {
     const statement = connection.prepare(sql);
     if (statement.reader) {
       return statement.all(bind(values));
     }
-    statement.run(bind(values));
+    await statement.run(bind(values));
     return [];
   };
 

@@ -1,3 +1,5 @@
+import {waitForLocksOnTimers} from './lockWaits.js';
+
 const STATEMENTS_KEPT = 500;
 
 function keepStatements(connection) {
@@ -21,6 +23,7 @@ function setUp(connection, done) {
     connection.pragma('journal_mode = WAL');
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
+    waitForLocksOnTimers(connection);
     keepStatements(connection);
     done(null, connection);
   } catch (error) {

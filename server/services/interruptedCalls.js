@@ -1,8 +1,8 @@
 import {presentEntry} from './log.js';
 
-/** With a look every 500 ms, a dead server's calls are closed in 3 to 4 s. */
+/** With a look every 500 ms, a dead server's calls are closed in about 3 s. */
 const LOOK_EVERY_MS = 500;
-const LOOKS_UNCHANGED = 6;
+const LOOKS_UNCHANGED = 5;
 
 /**
  * Closes the log entries of calls whose server went away. Until then they would count against
