@@ -7,7 +7,7 @@ import {
   callTest,
   eventually,
   hears,
-  keysHeardBy,
+  hearsDoorTone,
   openWiretap,
   PHONE_VOICES,
   reaches,
@@ -205,7 +205,7 @@ describe('dialogs', {concurrency: 4}, () => {
       await scene.armKey();
       await dialWithoutOffer(scene, (offer) => callbox.handset.answer(offer));
 
-      await eventually(() => assert.equal(keysHeardBy(callbox)[0], '9'));
+      await hearsDoorTone(callbox);
     },
   );
 

@@ -5,6 +5,7 @@ import {openProbe} from '../media/packets.js';
 import {
   callTest,
   eventually,
+  hearsDoorTone,
   keysHeardBy,
   listenFor,
   reaches,
@@ -54,7 +55,7 @@ describe('the door key', {concurrency: 4}, () => {
     async (scene) => {
       const schedule = await scene.openAllDay();
       const callbox = await scene.dial();
-      await hearsKeys(callbox, '9');
+      await hearsDoorTone(callbox);
       callbox.hangUp();
 
       await scene.expectNothingOpen();
@@ -78,7 +79,7 @@ describe('the door key', {concurrency: 4}, () => {
       assert.equal(keysHeardBy(callbox), '');
 
       losesAcks = false;
-      await hearsKeys(callbox, '9');
+      await hearsDoorTone(callbox);
     },
   );
 
@@ -100,7 +101,7 @@ describe('the door key', {concurrency: 4}, () => {
       const schedule = await scene.openAllDay();
       const visit = async () => {
         const callbox = await scene.dial();
-        await hearsKeys(callbox, '9');
+        await hearsDoorTone(callbox);
         callbox.hangUp();
       };
       await visit();
@@ -138,7 +139,7 @@ describe('the door key', {concurrency: 4}, () => {
     async (scene) => {
       await scene.armKey();
       const callbox = await scene.dial(withoutEvents);
-      await hearsKeys(callbox, '9');
+      await hearsDoorTone(callbox);
       assert.equal(callbox.handset.heard.keys[0].via, 'audio');
     },
   );

@@ -139,6 +139,6 @@ callTest(
       assert.equal(scene.server.phoneService.status().unansweredRequests, 0);
       assert.equal(scene.carrier.agent.status().dialogs, 0);
     });
-    assert.doesNotMatch(scene.server.logs.join(''), /"level":50/);
+    scene.expectNoErrors();
   },
 );

@@ -5,6 +5,7 @@ import {
   callTest,
   eventually,
   hears,
+  hearsDoorTone,
   keysHeardBy,
   listenFor,
   openWiretap,
@@ -28,7 +29,7 @@ async function openOtherHost(scene) {
 
 async function expectDoorToOpen(scene) {
   const callbox = await scene.dial();
-  await eventually(() => assert.equal(keysHeardBy(callbox)[0], '9'));
+  await hearsDoorTone(callbox);
 }
 
 describe('guards', {concurrency: 4}, () => {

@@ -1,9 +1,21 @@
 import assert from 'node:assert/strict';
+import {createHook} from 'node:async_hooks';
 import {callTest, eventually, reaches} from '../support/phoneNetwork.js';
 import {askRaw} from './signalling.js';
 
-const count = (kind) =>
-  process.getActiveResourcesInfo().filter((name) => name === kind).length;
+const countSockets = () =>
+  process.getActiveResourcesInfo().filter((name) => name === 'UDPWrap').length;
+
+/** Where each running timer of the SIP and call code was started. */
+const timers = new Map();
+createHook({
+  init(id, type) {
+    if (type !== 'Timeout') return;
+    const place = /server.(sip|calls)\b.*/.exec(new Error().stack)?.[0];
+    if (place) timers.set(id, place);
+  },
+  destroy: (id) => timers.delete(id),
+}).enable();
 
 // The third phone never replies, and no phone answers a CANCEL or a BYE.
 const isIgnored = (text) =>
@@ -20,9 +32,10 @@ callTest(
   },
   async (scene) => {
     const {phoneService} = scene.server;
-    const before = {timers: count('Timeout'), sockets: count('UDPWrap')};
+    const socketsBefore = countSockets();
 
     const [callbox, phone] = await scene.connect();
+    assert.ok(timers.size > 0);
     callbox.hangUp();
     await scene.expectNothingOpen();
     // A refusal, and then an answer, that are never acknowledged.
@@ -48,8 +61,8 @@ callTest(
     await scene.carrier.stop();
     await reaches(phone, 'ended');
     await eventually(() => {
-      assert.ok(count('Timeout') <= before.timers);
-      assert.ok(count('UDPWrap') < before.sockets);
+      assert.deepEqual([...timers.values()], []);
+      assert.ok(countSockets() < socketsBefore);
     });
   },
 );

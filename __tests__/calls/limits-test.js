@@ -6,7 +6,7 @@ import {
   listenFor,
   reaches,
 } from '../support/phoneNetwork.js';
-import {ping} from './signalling.js';
+import {askRaw, ping, sendRaw} from './signalling.js';
 
 const callerAt = (index) => ({callerId: `+1416234000${index}`});
 const outcomes = (count, outcome) => Array(count).fill({outcome});
@@ -22,6 +22,18 @@ describe('limits', {concurrency: 4}, () => {
         await scene.expectRefusal(486, callerAt(index));
 
       await scene.expectLog(...outcomes(3, 'ringing'), {outcome: 'busy'});
+    },
+  );
+
+  callTest(
+    'a flood of calls to one unit is refused without waiting for the database',
+    {phones: 0},
+    async (scene) => {
+      await scene.whileDatabaseHangs(async () => {
+        for (let call = 0; call < 8; call++) sendRaw(scene, {});
+        assert.equal((await askRaw(scene, {})).status, 486);
+      });
+      await scene.expectLog(...outcomes(8, 'no_phones'));
     },
   );
 

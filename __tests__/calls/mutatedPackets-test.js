@@ -146,6 +146,6 @@ callTest(
     phone.pressKey('9');
     await eventually(() => assert.equal(keysHeardBy(callbox), '9'));
     await scene.expectLog({outcome: 'answered'});
-    assert.doesNotMatch(scene.server.logs.join(''), /"level":50/);
+    scene.expectNoErrors();
   },
 );

@@ -7,6 +7,7 @@ import {
   callTest,
   eventually,
   hears,
+  hearsDoorTone,
   keysHeardBy,
   listenFor,
   PHONE_VOICES,
@@ -291,7 +292,7 @@ describe('ringing', {concurrency: 4}, () => {
       await scene.armKey();
       const redial = await scene.dial();
 
-      await eventually(() => assert.equal(keysHeardBy(redial)[0], '9'));
+      await hearsDoorTone(redial);
       await scene.expectLog({outcome: 'ringing'}, {kind: 'fob_entry'});
     },
   );

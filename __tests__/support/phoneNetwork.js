@@ -4,14 +4,20 @@ import {test} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {Carrier, LOOPBACK} from '../../server/practice/carrier.js';
 import {pitches} from '../../server/practice/handset.js';
+import {addToPool} from '../../server/services/numberPool.js';
 import {parseMessage} from '../../server/sip/messages.js';
 import {openTransport} from '../../server/sip/transport.js';
 import {addUnit, bodyOf, signUp} from './client.js';
+import {testPostgres} from './databases.js';
 import {startTestServer} from './server.js';
 
 const CALLBOX_NUMBER = '+14162340000';
 const [CALLBOX_VOICE, ...PHONE_VOICES] = pitches;
 const NAMES = ['Front desk', 'Roommate', 'Cleaner', 'Office', 'Spare'];
+
+const POOL = Array.from({length: 20}, (_, index) => ({
+  number: `+1416333${1000 + index}`,
+}));
 
 const phoneNumberAt = (index) => `+1604234567${index}`;
 
@@ -36,6 +42,10 @@ const hears = (line, voice) =>
 
 const keysHeardBy = (line) =>
   line.handset.heard.keys.map(({key}) => key).join('');
+
+/** The door digit is repeated, so only the first key is looked at. */
+const hearsDoorTone = (line) =>
+  eventually(() => assert.equal(keysHeardBy(line)[0], '9'));
 
 /** Waits until `line` has been sent `ms` more of audio: time enough for something not to happen. */
 function listenFor(line, ms) {
@@ -93,11 +103,14 @@ class Scene {
 
     const env = {
       BUZZER_TRUNK: `sip:${LOOPBACK}:${this.wire.address.port}`,
+      // Scenes share a thread with their handsets, which a wait for the disk would silence.
+      ...(!testPostgres && {BUZZER_DATABASE: ':memory:'}),
       ...options.env,
     };
     this.server = await startTestServer(env, {timings: options.timings});
     this.atEnd(() => this.server.stop());
     this.carrier.connect(this.server.sip);
+    await addToPool(this.server.db, POOL);
     this.account = await signUp(this.server);
     this.unit = await this.addUnit(phones, options.unit);
   }
@@ -215,6 +228,11 @@ class Scene {
     }, ms);
   }
 
+  expectNoErrors() {
+    const isError = (line) => line.includes('"level":50');
+    assert.equal(this.server.logs.find(isError), undefined);
+  }
+
   atEnd(cleanUp) {
     this.#cleanUps.unshift(cleanUp);
   }
@@ -245,6 +263,7 @@ export {
   callTest,
   eventually,
   hears,
+  hearsDoorTone,
   keysHeardBy,
   listenFor,
   openWiretap,

@@ -8,10 +8,14 @@ import {openDoor} from './openDoor.js';
  * @property {object} buzzes the service that reads units and writes the log
  * @property {import('./trunk.js').Trunk} trunk
  * @property {object} media
+ * @property {Map<string, number>} admitting how many calls to each number wait for the database
  * @property {typeof import('./timings.js').defaultTimings} timings
  * @property {import('node:events').EventEmitter} events
  * @property {import('pino').Logger} logger
  */
+
+// A unit's calls are admitted in turn, so a flood of them would hold every database connection.
+const MOST_WAITING_PER_UNIT = 8;
 
 /** The outcome of a call that ended before anything was done for the visitor. */
 const cutShort = ({endReason}) =>
@@ -21,7 +25,9 @@ const cutShort = ({endReason}) =>
 const missed = (callbox) => ({kind: 'missed_call', outcome: cutShort(callbox)});
 
 /** Decides, and stores the log entry. Nothing rings or opens until that is done. */
-async function admit({buzzes, media, timings}, callbox, numbers) {
+async function admit({buzzes, media, timings, admitting}, callbox, numbers) {
+  const {number} = numbers;
+  admitting.set(number, (admitting.get(number) ?? 0) + 1);
   const giveUp = () => callbox.hangUp({status: 503});
   const timer = setTimeout(giveUp, timings.admitMs);
   try {
@@ -31,6 +37,8 @@ async function admit({buzzes, media, timings}, callbox, numbers) {
     );
   } finally {
     clearTimeout(timer);
+    admitting.set(number, admitting.get(number) - 1);
+    if (admitting.get(number) === 0) admitting.delete(number);
   }
 }
 
@@ -94,7 +102,12 @@ async function carryOut(context, buzz) {
  * @param {{number: string | null, callerId: string}} numbers
  */
 async function handleBuzz(context, callbox, numbers) {
-  const {events, logger} = context;
+  const {admitting, events, logger} = context;
+  if (admitting.get(numbers.number) >= MOST_WAITING_PER_UNIT) {
+    callbox.hangUp();
+    events.emit('ended', {outcome: 'busy'});
+    return;
+  }
   const startedAt = performance.now();
   try {
     const admitted = numbers.number && (await admit(context, callbox, numbers));

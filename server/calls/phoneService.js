@@ -104,7 +104,8 @@ async function startPhoneService(options) {
   const trunk = new Trunk({settings, agent, hosts, timings, logger});
   const events = new EventEmitter();
   const {buzzes} = services;
-  const context = {buzzes, trunk, media, timings, events, logger};
+  const admitting = new Map();
+  const context = {buzzes, trunk, media, admitting, timings, events, logger};
   let stopped;
 
   return {
