@@ -44,7 +44,7 @@ const en = {
     armHint: 'Tap the button when you arrive, then dial the buzzer as usual.',
     armed: 'Now dial your buzzer code',
     timeLeft: (minutes, time) =>
-      `The door opens by itself for up to ${minutes} min, until ${time}.`,
+      `Dial within ${minutes} min, by ${time}, and the door will open.`,
     armAgain: 'I need more time',
     closed: 'This key does not work right now',
     opensAt: (when) => `It next works on ${when}.`,

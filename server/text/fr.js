@@ -5,15 +5,15 @@ const fr = {
     answered: ({sourceName}) => `Appel pris par ${sourceName}.`,
     opened: ({kind, sourceName}) =>
       kind === 'fob_entry'
-        ? `Porte ouverte avec une clé : ${sourceName}.`
-        : `Porte ouverte par un horaire : ${sourceName}.`,
-    no_answer: () => 'Appel manqué : personne n’a répondu.',
-    caller_hung_up: () => 'Appel manqué : le visiteur a raccroché.',
-    voicemail: () => 'Appel manqué : la boîte vocale a répondu.',
-    paused: () => 'Appel manqué : le renvoi est en pause.',
-    no_phones: () => 'Appel manqué : aucun téléphone à faire sonner.',
-    plan_inactive: () => 'Appel refusé : le forfait n’est pas actif.',
-    busy: () => 'Appel refusé : la ligne était occupée.',
+        ? `Porte ouverte avec une clé\u00a0: ${sourceName}.`
+        : `Porte ouverte par un horaire\u00a0: ${sourceName}.`,
+    no_answer: () => 'Appel manqué\u00a0: personne n’a répondu.',
+    caller_hung_up: () => 'Appel manqué\u00a0: le visiteur a raccroché.',
+    voicemail: () => 'Appel manqué\u00a0: la boîte vocale a répondu.',
+    paused: () => 'Appel manqué\u00a0: le renvoi est en pause.',
+    no_phones: () => 'Appel manqué\u00a0: aucun téléphone à faire sonner.',
+    plan_inactive: () => 'Appel refusé\u00a0: le forfait n’est pas actif.',
+    busy: () => 'Appel refusé\u00a0: la ligne était occupée.',
     failed: () => 'Un appel n’a pas pu être établi.',
     interrupted: () => 'Un appel a été interrompu.',
   },
@@ -26,7 +26,7 @@ const fr = {
   resetMail: {
     subject: 'Réinitialisez votre mot de passe Virtual Buzzer',
     body: (link) =>
-      `Ouvrez ce lien pour choisir un nouveau mot de passe. Il fonctionne une seule fois, pendant une heure.\n\n${link}\n\nSi vous ne l’avez pas demandé, ignorez ce courriel : votre mot de passe reste le même.`,
+      `Ouvrez ce lien pour choisir un nouveau mot de passe. Il fonctionne une seule fois, pendant une heure.\n\n${link}\n\nSi vous ne l’avez pas demandé, ignorez ce courriel\u00a0: votre mot de passe reste le même.`,
   },
   window: {
     always: () => 'En tout temps',
@@ -39,14 +39,14 @@ const fr = {
   keyPage: {
     languageName: 'Français',
     title: 'Clé virtuelle',
-    validity: (when) => `Validité : ${when}`,
+    validity: (when) => `Validité\u00a0: ${when}`,
     localTime: 'Les heures sont celles de l’immeuble.',
     arm: 'Je suis à la porte',
     armHint:
       'Touchez le bouton à votre arrivée, puis composez le code à l’interphone comme d’habitude.',
     armed: 'Composez maintenant le code à l’interphone',
     timeLeft: (minutes, time) =>
-      `La porte s’ouvre d’elle-même pendant ${minutes} min au plus, jusqu’à ${time}.`,
+      `Composez-le d’ici ${minutes} min, avant ${time}, et la porte s’ouvrira.`,
     armAgain: 'J’ai besoin de plus de temps',
     closed: 'Cette clé ne fonctionne pas en ce moment',
     opensAt: (when) => `Elle fonctionnera le ${when}.`,
