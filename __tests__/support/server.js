@@ -1,4 +1,4 @@
-import {spawn} from 'node:child_process';
+import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
@@ -61,9 +61,13 @@ async function startTestServer(env = {}, {timings} = {}) {
 }
 
 /** The real server as `virtual-buzzer serve`. `output()` is all that it has printed and logged. */
-async function spawnServer(env = {}, {nodeOptions = []} = {}) {
+async function spawnServer(
+  env = {},
+  {nodeOptions = [], cli = cliPath, cwd} = {},
+) {
   const filled = await testEnvironment(env);
-  const child = spawn(process.execPath, [...nodeOptions, cliPath, 'serve'], {
+  const child = spawn(process.execPath, [...nodeOptions, cli, 'serve'], {
+    cwd,
     env: {PATH: process.env.PATH, ...filled},
   });
   const closed = once(child, 'close');
@@ -83,12 +87,26 @@ async function spawnServer(env = {}, {nodeOptions = []} = {}) {
     env: filled,
     child,
     output: () => output,
+    exitCode: closed.then(([code]) => code),
     async stop(signal = 'SIGINT') {
       child.kill(signal);
       await closed;
     },
   };
 }
+
+/** Runs the command line to its end. */
+const runCli = (args, env, {nodeOptions = [], cli = cliPath} = {}) =>
+  new Promise((resolve) => {
+    const options = {env: {PATH: process.env.PATH, ...env}, timeout: 120_000};
+    const child = execFile(
+      process.execPath,
+      [...nodeOptions, cli, ...args],
+      options,
+      (error, stdout, stderr) =>
+        resolve({code: child.exitCode, stdout, stderr}),
+    );
+  });
 
 const realNow = Date.now;
 
@@ -119,6 +137,7 @@ async function until(condition, timeoutMs = 10_000) {
 
 export {
   cliPath,
+  runCli,
   scratchFolder,
   spawnServer,
   startTestServer,

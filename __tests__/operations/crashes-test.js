@@ -1,0 +1,202 @@
+import assert from 'node:assert/strict';
+import {randomInt} from 'node:crypto';
+import {describe, test} from 'node:test';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {bodyOf, clientFor, signUp} from '../support/client.js';
+import {until} from '../support/server.js';
+import {
+  addOpenUnit,
+  addRingingUnit,
+  healthOf,
+  keepDoing,
+  keysHeard,
+  logOf,
+  onPostgres,
+  onSqlite,
+  outcomesOf,
+  reaches,
+  Site,
+  times,
+} from './site.js';
+
+const ROUNDS = 20;
+const WRITERS = 3;
+
+/** Makes and revokes a key, and notes each step that the server acknowledged. */
+async function writeKey(client, unit, acknowledged) {
+  const path = `/units/${unit.id}/keys`;
+  try {
+    const {id} = await bodyOf(
+      client.post(path, {holderName: 'Cleaner', type: 'always'}),
+    );
+    acknowledged.set(id, /active|revoked/);
+    await bodyOf(client.post(`${path}/${id}/revoke`));
+    acknowledged.set(id, /revoked/);
+  } catch (error) {
+    assert.equal(error.name, 'TypeError', error); // how fetch reports a lost connection
+    await sleep(10);
+  }
+}
+
+/** Kills the server at a random moment while a phone rings, doors open and keys are written. */
+async function killUnderLoad(
+  site,
+  server,
+  {token, ringing, open},
+  acknowledged,
+) {
+  const client = clientFor(server, token);
+  const [cutOff] = await site.ring(server, ringing);
+  const stopWriting = keepDoing(WRITERS, () =>
+    writeKey(client, ringing, acknowledged),
+  );
+  const visitors = [];
+  const stopDialling = keepDoing(1, async () => {
+    const line = await site.dial(server, open[visitors.length % open.length]);
+    line.handset.once('key', () => line.hangUp());
+    visitors.push(line);
+    await sleep(100);
+  });
+  try {
+    await until(() => visitors.some((line) => keysHeard(line).length > 0));
+    await sleep(randomInt(200));
+  } finally {
+    await server.stop('SIGKILL');
+    await Promise.all([stopWriting(), stopDialling()]);
+  }
+  [cutOff, ...visitors].forEach((line) => line.hangUp());
+  return visitors.filter((line) => keysHeard(line).length > 0);
+}
+
+describe('crashes and stops', {concurrency: 2}, () => {
+  for (const engine of [onSqlite, onPostgres]) {
+    const {name, skip} = engine;
+
+    test(
+      `${name}: ${ROUNDS} rounds of kill -9 lose no acknowledged write and no door opening`,
+      {skip},
+      async (t) => {
+        const site = await Site.open(t, engine);
+        let steady = await site.spawn();
+        const account = await signUp(steady);
+        const rounds = await times(ROUNDS, async () => ({
+          token: account.token,
+          ringing: await addRingingUnit(account),
+          open: await times(2, () => addOpenUnit(account)),
+        }));
+        // On PostgreSQL a second server lives through it all, with a call of its own.
+        const lasting = await addRingingUnit(account);
+        const [callbox] = await site.talk(steady, lasting);
+        if (engine === onSqlite) {
+          await steady.stop('SIGKILL');
+        }
+
+        const acknowledged = new Map();
+        const letIn = [];
+        for (const round of rounds) {
+          letIn.push(
+            ...(await killUnderLoad(
+              site,
+              await site.spawn(),
+              round,
+              acknowledged,
+            )),
+          );
+        }
+
+        if (engine === onSqlite) {
+          steady = await site.spawn();
+        }
+        const client = clientFor(steady, account.token);
+        const statuses = new Map();
+        const entries = [];
+        for (const {ringing, open} of rounds) {
+          await until(
+            async () => (await outcomesOf(client, ringing))[0] !== 'ringing',
+          );
+          const [{kind, outcome}, ...others] = await logOf(client, ringing);
+          assert.deepEqual(
+            [kind, outcome, others],
+            ['missed_call', 'interrupted', []],
+          );
+          const {items} = await bodyOf(client.get(`/units/${ringing.id}/keys`));
+          items.forEach(({id, status}) => statuses.set(id, status));
+          entries.push(
+            ...(await logOf(client, open[0])),
+            ...(await logOf(client, open[1])),
+          );
+        }
+        assert.ok(acknowledged.size >= ROUNDS);
+        acknowledged.forEach((status, id) =>
+          assert.match(statuses.get(id), status),
+        );
+        for (const {callerId} of letIn) {
+          const own = entries.filter((entry) => entry.callerId === callerId);
+          assert.deepEqual(
+            own.map(({kind}) => kind),
+            ['schedule_entry'],
+          );
+        }
+        assert.deepEqual(await outcomesOf(client, lasting), [
+          engine === onSqlite ? 'interrupted' : 'answered',
+        ]);
+        assert.equal(callbox.status, 'talking');
+        t.diagnostic(
+          `${acknowledged.size} keys, ${letIn.length} door openings`,
+        );
+      },
+    );
+
+    test(
+      `${name}: SIGTERM takes no new calls, and lets a live one end`,
+      {skip},
+      async (t) => {
+        const site = await Site.open(t, engine);
+        const server = await site.spawn();
+        const account = await signUp(server);
+        const [unit, open] = [
+          await addRingingUnit(account),
+          await addOpenUnit(account),
+        ];
+        const [callbox, phone] = await site.ring(server, unit);
+        assert.equal(await healthOf(server), 200);
+
+        server.child.kill('SIGTERM');
+        await until(async () => (await healthOf(server)) === 503);
+        server.child.kill('SIGTERM');
+        assert.equal(await site.buzz(server, open), 503);
+        phone.answer();
+        await reaches(callbox, 'talking');
+        phone.pressKey('9');
+        await until(() => keysHeard(callbox).includes('9'));
+        callbox.hangUp();
+        await reaches(phone, 'ended');
+        assert.equal(await server.exitCode, 0);
+
+        const client = clientFor(await site.start(), account.token);
+        assert.deepEqual(await outcomesOf(client, unit), ['answered']);
+        assert.deepEqual(await outcomesOf(client, open), []);
+      },
+    );
+
+    test(
+      `${name}: SIGINT cuts a wait short, hangs up and logs the call as interrupted`,
+      {skip},
+      async (t) => {
+        const site = await Site.open(t, engine);
+        const server = await site.spawn();
+        const account = await signUp(server);
+        const unit = await addRingingUnit(account);
+        const lines = await site.talk(server, unit);
+
+        server.child.kill('SIGTERM');
+        await until(async () => (await healthOf(server)) === 503);
+        await server.stop('SIGINT');
+        await Promise.all(lines.map((line) => reaches(line, 'ended')));
+        assert.equal(await server.exitCode, 0);
+        const client = clientFor(await site.start(), account.token);
+        assert.deepEqual(await outcomesOf(client, unit), ['interrupted']);
+      },
+    );
+  }
+});

@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import {execFileSync} from 'node:child_process';
+import {test} from 'node:test';
+import Sqlite from 'better-sqlite3';
+import {assertRefused, bodyOf, signUp} from '../support/client.js';
+import {runSql} from '../support/databases.js';
+import {needPeer} from '../support/peers/launch.js';
+import {until} from '../support/server.js';
+import {
+  addOpenUnit,
+  addRingingUnit,
+  arm,
+  healthOf,
+  keysHeard,
+  onPostgres,
+  onSqlite,
+  outcomesOf,
+  postgres,
+  reaches,
+  Site,
+} from './site.js';
+import {openGate} from './tcpGate.js';
+
+const prlimit = needPeer('prlimit', 'util-linux');
+const RECOVERY_MS = 60_000;
+
+/** Breaks the database during a call, checks every refusal, mends it, and checks that all is back. */
+async function assertRidesOut(site, server, {breakIt, mendIt}) {
+  const account = await signUp(server);
+  const [talking, open] = [
+    await addRingingUnit(account),
+    await addOpenUnit(account),
+  ];
+  const keys = `/units/${open.id}/keys`;
+  const newKey = {holderName: 'Cleaner', type: 'always'};
+  const key = await bodyOf(account.post(keys, newKey));
+  const [callbox, phone] = await site.talk(server, talking);
+  await until(
+    async () => (await outcomesOf(account, talking))[0] === 'answered',
+  );
+
+  await breakIt();
+  await Promise.all([
+    assertRefused(account.post(keys, newKey), 503, 'unavailable'),
+    arm(server, key).then((status) => assert.equal(status, 503)),
+    site.buzz(server, open).then((result) => assert.equal(result, 503)),
+    until(async () => (await healthOf(server)) === 503, RECOVERY_MS),
+  ]);
+  // This call was logged before the fault, so it goes on and may open the door.
+  phone.pressKey('9');
+  await until(() => keysHeard(callbox).includes('9'));
+  phone.hangUp();
+  await reaches(callbox, 'ended');
+
+  await mendIt();
+  await until(async () => {
+    const {body} = await account.get(`/units/${talking.id}/log`);
+    return body.items?.[0].durationSec > 0 && (await healthOf(server)) === 200;
+  }, RECOVERY_MS);
+  assert.equal(await site.buzz(server, open), 'opened');
+  assert.equal(await arm(server, key), 303);
+  assert.deepEqual(await outcomesOf(account, talking), ['answered']);
+  assert.deepEqual(await outcomesOf(account, open), ['opened']);
+  assert.equal((await bodyOf(account.get(keys))).items.length, 1);
+
+  const [, ...logged] = server.output().split(/ +SIP +udp.*\n/);
+  logged
+    .join('')
+    .trim()
+    .split('\n')
+    .forEach((line) => JSON.parse(line));
+  for (const secret of [key.token, open.phoneNumber.slice(2), account.email]) {
+    assert.ok(!server.output().includes(secret));
+  }
+}
+
+test(
+  'SQLite: the disk fills, and is cleared',
+  {skip: prlimit.skip},
+  async (t) => {
+    const site = await Site.open(t, onSqlite);
+    const server = await site.spawn();
+    // The kernel then refuses every write of this process to a file, with no real disk filled.
+    const limitFiles = (size) =>
+      execFileSync(prlimit.path, [
+        `--pid=${server.child.pid}`,
+        `--fsize=${size}:`,
+      ]);
+    await assertRidesOut(site, server, {
+      breakIt: () => limitFiles(0),
+      mendIt: () => limitFiles('unlimited'),
+    });
+  },
+);
+
+test('SQLite: another program holds the write lock, and lets go', async (t) => {
+  const site = await Site.open(t, onSqlite);
+  const other = new Sqlite(site.database);
+  t.after(() => other.close());
+  await assertRidesOut(site, await site.spawn(), {
+    breakIt: () => other.exec('begin immediate'),
+    mendIt: () => other.exec('rollback'),
+  });
+});
+
+const {skip} = onPostgres;
+
+test('PostgreSQL: it crashes, and comes back', {skip}, async (t) => {
+  const site = await Site.open(t, onPostgres);
+  const {crash, start} = await postgres();
+  await assertRidesOut(site, await site.spawn(), {
+    breakIt: crash,
+    mendIt: start,
+  });
+});
+
+test(
+  'PostgreSQL: the network to it goes silent, and comes back',
+  {skip},
+  async (t) => {
+    const site = await Site.open(t, onPostgres);
+    const gate = await openGate(t, site.database);
+    await assertRidesOut(site, await site.spawn({BUZZER_DATABASE: gate.url}), {
+      breakIt: gate.goSilent,
+      mendIt: gate.comeBack,
+    });
+  },
+);
+
+test(
+  'PostgreSQL: it reads, but refuses writes with disk_full',
+  {skip},
+  async (t) => {
+    const site = await Site.open(t, onPostgres);
+    const run = (sql) => runSql(site.database, sql);
+    const refuseWith = (body) =>
+      run(`create or replace function guard() returns trigger language plpgsql
+           as 'begin ${body}; end'`);
+    await refuseWith('return null');
+    for (const table of ['entries', 'keys', 'servers']) {
+      await run(
+        `create trigger guard before insert or update on ${table} execute function guard()`,
+      );
+    }
+    await assertRidesOut(site, await site.spawn(), {
+      breakIt: () => refuseWith('raise disk_full'),
+      mendIt: () => refuseWith('return null'),
+    });
+  },
+);
+
+test(
+  "PostgreSQL: an entry whose commit went unconfirmed rings no phone, and does not block the unit's next call",
+  {skip},
+  async (t) => {
+    const site = await Site.open(t, onPostgres);
+    const gate = await openGate(t, site.database);
+    const server = await site.spawn({BUZZER_DATABASE: gate.url});
+    const account = await signUp(server);
+    const unit = await addRingingUnit(account);
+
+    gate.loseReplyTo(/insert into "entries".*COMMIT/s);
+    assert.equal(await site.buzz(server, unit, '+14162340000'), 503);
+    await until(
+      async () => (await outcomesOf(account, unit))[0] === 'interrupted',
+    );
+    assert.deepEqual(site.phoneLines, []);
+    await site.ring(server, unit, '+14162340000');
+  },
+);

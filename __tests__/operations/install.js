@@ -1,0 +1,100 @@
+// Installs the package outside the checkout and runs the main job with it. It needs the npm
+// registry and a few minutes, so it has a command of its own: `npm run test:install`.
+import assert from 'node:assert/strict';
+import {execFileSync} from 'node:child_process';
+import {existsSync, readdirSync} from 'node:fs';
+import {join} from 'node:path';
+import {test} from 'node:test';
+import {fileURLToPath, pathToFileURL} from 'node:url';
+import {version} from '../../server/version.js';
+import {launchBrowser, skip} from '../support/browser.js';
+import {signUp} from '../support/client.js';
+import {scratchFolder, spawnServer} from '../support/server.js';
+import {addRingingUnit, PHONE} from './site.js';
+
+const checkout = fileURLToPath(new URL('../..', import.meta.url));
+
+// What `npm run` adds would point the inner npm at the checkout.
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(
+    ([name]) =>
+      !/^npm_(package|lifecycle|command|config_(local_|global_)?prefix)/.test(
+        name,
+      ),
+  ),
+);
+
+const run = (program, args, cwd) =>
+  execFileSync(program, args, {
+    cwd,
+    env,
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+
+function pack() {
+  const folder = scratchFolder();
+  const [{filename}] = JSON.parse(
+    run('npm', ['pack', '--json', '--pack-destination', folder], checkout),
+  );
+  return join(folder, filename);
+}
+
+const sources = {
+  tarball: pack,
+  'git URL': () => `git+${pathToFileURL(checkout)}`,
+};
+
+for (const [name, source] of Object.entries(sources)) {
+  test(
+    `installed from the ${name}, it serves the app and opens a door`,
+    {skip},
+    async (t) => {
+      const prefix = scratchFolder();
+      run(
+        'npm',
+        ['install', '--prefix', prefix, '--no-audit', '--no-fund', source()],
+        prefix,
+      );
+      const packages = readdirSync(join(prefix, 'node_modules'));
+      assert.deepEqual(
+        packages.filter((folder) => /react|vite|jest/.test(folder)),
+        [],
+      );
+      assert.ok(
+        existsSync(
+          join(
+            prefix,
+            'node_modules/virtual-buzzer/deploy/virtual-buzzer.service',
+          ),
+        ),
+      );
+      const cli = join(prefix, 'node_modules/.bin/virtual-buzzer');
+      assert.equal(run(cli, ['--version']).trim(), version);
+
+      const cwd = scratchFolder();
+      const server = await spawnServer(
+        {BUZZER_DATABASE: '', BUZZER_WEB_ROOT: ''},
+        {cli, cwd},
+      );
+      t.after(() => server.stop());
+      assert.ok(existsSync(join(cwd, 'data/buzzer.sqlite')));
+      const account = await signUp(server);
+      const unit = await addRingingUnit(account);
+
+      const browser = await launchBrowser();
+      const app = await browser.openPage(t, {token: account.token});
+      const practice = await browser.openPage(t, {width: 1200});
+      t.after(browser.close);
+      await app.goto(`${server.url}/app/units/${unit.id}/log`);
+      await practice.goto(
+        `${server.url}/practice?number=${encodeURIComponent(unit.phoneNumber)}`,
+      );
+      for (const button of ['Buzz', 'Answer', '9']) {
+        await practice.getByRole('button', {name: button, exact: true}).click();
+      }
+      await practice.getByText('Door open').waitFor();
+      await app.getByText(`Answered by ${PHONE.name}`).last().waitFor();
+    },
+  );
+}
