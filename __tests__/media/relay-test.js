@@ -108,13 +108,16 @@ describe('the relay', {concurrency: true}, () => {
     assert.deepEqual(framesHeard(phone), [3]);
   });
 
-  test('C7: audio follows a new address and codec', async (t) => {
+  test('C7: after a phone closes its port, audio follows its new address and codec', async (t) => {
     const rig = await startRig(t);
     const callbox = await rig.addHandset({pitch: 300});
-    const phone = await rig.addHandset();
+    const phone = await rig.addHandset({pitch: 400});
     callbox.leg.bridge(phone.leg);
     callbox.handset.say('talk');
-    await hears(phone, 300);
+    phone.handset.say('talk');
+    await hears(callbox, 400);
+    phone.handset.close();
+    await hearsAWhile(await rig.addHandset());
 
     const handset = await rig.newHandset({codecs: ['PCMA'], pitch: 500});
     handset.accept(phone.leg.answer(handset.offer()));

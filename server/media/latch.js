@@ -29,6 +29,11 @@ class Latch {
     this.peer = this.#described;
   }
 
+  /** No better source can come. */
+  get isFinal() {
+    return this.#trust === trust.described;
+  }
+
   describes(terms) {
     return isSame(this.#described, terms);
   }

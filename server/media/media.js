@@ -34,6 +34,8 @@ const startMedia = async ({
   const thread = new Worker(new URL('./audioThread.js', import.meta.url), {
     workerData: {host, ports, allowed, timings},
     execArgv: [],
+    // Each packet leaves a buffer behind; collecting often keeps the pauses short.
+    resourceLimits: {maxYoungGenerationSizeMb: 6},
   });
   const tell = commandsTo(thread);
   const pool = new PortPool(tell);

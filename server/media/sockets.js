@@ -1,6 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {createSocket} from 'node:dgram';
 import {once} from 'node:events';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 
 // Addresses are checked before they get here, so each send can skip the
 // resolver and its trip through the event loop.
@@ -56,6 +57,8 @@ class SocketRange {
         ports.push(port);
       } catch (error) {
         if (error.code !== 'EADDRINUSE') return {ports, problem: error.message};
+        // Audio must go on while a long run of busy ports is tried.
+        await nextTurn();
       }
     }
     return {ports};

@@ -1,30 +1,27 @@
 import {decode, isG711} from './g711.js';
 import {Judge} from './judge.js';
 import {EventReceiver} from './keyEvents.js';
-import {Latch} from './latch.js';
 import {startPacing, stopPacing} from './pacer.js';
 import {payloadOf, readRtp} from './rtp.js';
 import {Sender} from './sender.js';
 import {ToneReceiver} from './toneReceiver.js';
 import {repeatingBeep, silence} from './tones.js';
+import {Wire} from './wire.js';
 
 /** A leg as the audio thread sees it: its socket, and what goes in and out. */
 class Stream {
-  #socket;
+  #wire;
   #timings;
-  #isAllowed;
   #report;
 
   #terms = null;
-  #latch = null;
   #bridged = null;
   #judge = null;
   #heardAt = 0;
   #watchesSilence = false;
 
   #sender = new Sender((bytes) => {
-    const {address, port} = this.#latch.peer;
-    if (this.#terms.receives) this.#socket.send(bytes, port, address);
+    if (this.#terms.receives) this.#wire.send(bytes);
   });
 
   #pressListener = {
@@ -35,9 +32,8 @@ class Stream {
   #tones = new ToneReceiver(this.#pressListener);
 
   constructor({socket, timings, isAllowed, report}) {
-    this.#socket = socket;
+    this.#wire = new Wire(socket, isAllowed);
     this.#timings = timings;
-    this.#isAllowed = isAllowed;
     this.#report = report;
     this.#sender.play(silence);
     socket.on('message', (datagram, from) => this.#receive(datagram, from));
@@ -46,9 +42,7 @@ class Stream {
 
   /** Nothing is sent or heard before the first terms. */
   setTerms(terms) {
-    if (!this.#latch?.describes(terms)) {
-      this.#latch = new Latch(terms, this.#isAllowed);
-    }
+    this.#wire.aimAt(terms);
     this.#terms = terms;
     this.#sender.terms = terms;
   }
@@ -100,7 +94,7 @@ class Stream {
 
   #receive(datagram, from) {
     const packet = readRtp(datagram);
-    if (!packet || !this.#latch?.admits(packet, from)) return;
+    if (!packet || !this.#wire.admits(packet, from)) return;
 
     const now = performance.now();
     this.#heardAt = now;
