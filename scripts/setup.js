@@ -44,9 +44,9 @@ const isInstalled = () =>
 
 function install() {
   console.error('Installing packages. The first time takes a few minutes.');
-  // npm hands its own flags down to scripts, and these would leave the build tools out.
+  // npm hands its own flags down to scripts, so those of `npm pack` or `npm install -g` are undone.
   npm(
-    `${existsSync('node_modules') ? 'install' : 'ci'} --include=dev --global=false --dry-run=false --no-audit --no-fund`,
+    `${existsSync('node_modules') ? 'install' : 'ci'} --include=dev --global=false --dry-run=false --json=false --no-audit --no-fund`,
   );
   markInstalled();
 }

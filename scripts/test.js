@@ -96,6 +96,9 @@ async function runOnPostgres(suites) {
     process.exit(1);
   }
   const postgres = await startPostgres({seconds: POSTGRES_SECONDS});
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => postgres.stop().then(() => process.exit(1)));
+  }
   process.env.BUZZER_TEST_POSTGRES = postgres.url;
   return runSuites(suites).finally(postgres.stop);
 }

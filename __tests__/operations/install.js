@@ -1,11 +1,12 @@
 // Installs the package outside the checkout and runs the main job with it. It needs the npm
 // registry and a few minutes, so it has a command of its own: `npm run test:install`.
 import assert from 'node:assert/strict';
-import {execFileSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import {existsSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {test} from 'node:test';
+import {describe, test} from 'node:test';
 import {fileURLToPath, pathToFileURL} from 'node:url';
+import {promisify} from 'node:util';
 import {version} from '../../server/version.js';
 import {launchBrowser, skip} from '../support/browser.js';
 import {signUp} from '../support/client.js';
@@ -24,20 +25,13 @@ const env = Object.fromEntries(
   ),
 );
 
-const run = (program, args, cwd) =>
-  execFileSync(program, args, {
-    cwd,
-    env,
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+const run = async (program, args, cwd) =>
+  (await promisify(execFile)(program, args, {cwd, env})).stdout.trim();
 
-function pack() {
+async function pack() {
   const folder = scratchFolder();
-  const [{filename}] = JSON.parse(
-    run('npm', ['pack', '--json', '--pack-destination', folder], checkout),
-  );
-  return join(folder, filename);
+  await run('npm', ['pack', '--pack-destination', folder], checkout);
+  return join(folder, `virtual-buzzer-${version}.tgz`);
 }
 
 const sources = {
@@ -45,15 +39,21 @@ const sources = {
   'git URL': () => `git+${pathToFileURL(checkout)}`,
 };
 
-for (const [name, source] of Object.entries(sources)) {
-  test(
-    `installed from the ${name}, it serves the app and opens a door`,
-    {skip},
-    async (t) => {
+// Each spends most of its time compiling better-sqlite3, on one core.
+describe('the package', {skip, concurrency: 2}, () => {
+  for (const [name, source] of Object.entries(sources)) {
+    test(`installed from the ${name}, it serves the app and opens a door`, async (t) => {
       const prefix = scratchFolder();
-      run(
+      await run(
         'npm',
-        ['install', '--prefix', prefix, '--no-audit', '--no-fund', source()],
+        [
+          'install',
+          '--prefix',
+          prefix,
+          '--no-audit',
+          '--no-fund',
+          await source(),
+        ],
         prefix,
       );
       const packages = readdirSync(join(prefix, 'node_modules'));
@@ -70,7 +70,7 @@ for (const [name, source] of Object.entries(sources)) {
         ),
       );
       const cli = join(prefix, 'node_modules/.bin/virtual-buzzer');
-      assert.equal(run(cli, ['--version']).trim(), version);
+      assert.equal(await run(cli, ['--version']), version);
 
       const cwd = scratchFolder();
       const server = await spawnServer(
@@ -95,6 +95,6 @@ for (const [name, source] of Object.entries(sources)) {
       }
       await practice.getByText('Door open').waitFor();
       await app.getByText(`Answered by ${PHONE.name}`).last().waitFor();
-    },
-  );
-}
+    });
+  }
+});

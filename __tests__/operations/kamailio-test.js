@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import {execFileSync} from 'node:child_process';
+import {writeFileSync} from 'node:fs';
 import {describe, test} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {askRaw} from '../calls/signalling.js';
@@ -11,6 +13,7 @@ import {
   newFolder,
 } from '../support/peers/launch.js';
 import {openWiretap} from '../support/phoneNetwork.js';
+import {needProgram} from '../support/programs.js';
 import {until} from '../support/server.js';
 import {deployFile, makeCertificate, skipOpenssl} from './deployFiles.js';
 import {
@@ -28,10 +31,20 @@ import {
 import {openStreamTransport} from './streamTransport.js';
 
 const kamailio = needPeer('kamailio', 'kamailio kamailio-tls-modules');
-const skip = kamailio.skip || skipOpenssl || onPostgres.skip;
+const modulesOf = (path) =>
+  execFileSync(path, ['-I'], {encoding: 'utf8'})
+    .match(/modules: (.*)/)[1]
+    .split(':');
+const skip =
+  kamailio.skip ||
+  needProgram('tls.so', 'kamailio-tls-modules', modulesOf(kamailio.path))
+    .skip ||
+  skipOpenssl ||
+  onPostgres.skip;
 const FAILOVER_MS = 5000;
 
 async function startDispatcher(t, {port, carrier, allowed, servers, folder}) {
+  const home = newFolder();
   const files = {
     'kamailio.cfg': deployFile('kamailio/kamailio.cfg'),
     'site.cfg': deployFile('kamailio/site.cfg', {
@@ -39,6 +52,7 @@ async function startDispatcher(t, {port, carrier, allowed, servers, folder}) {
       '192.0.2.10:5061': `${HOST}:${port + 1}`,
       'trunk.example.com:5061;transport=tls': carrier,
       '203.0.113.7/32': allowed,
+      '/etc/kamailio': home,
     }),
     'dispatcher.list': deployFile('kamailio/dispatcher.list', {
       '192.0.2.11:5060': `${HOST}:${servers[0].sip.port}`,
@@ -49,10 +63,12 @@ async function startDispatcher(t, {port, carrier, allowed, servers, folder}) {
       '/etc/ssl/certs/ca-certificates.crt': `${folder}/fullchain.pem`,
     }),
   };
-  const home = newFolder(files);
+  for (const [name, text] of Object.entries(files)) {
+    writeFileSync(`${home}/${name}`, text);
+  }
   const dispatcher = launch(
     kamailio.path,
-    ['-f', `${home}/kamailio.cfg`, '-DD', '-E', '-w', home, '-Y', home],
+    ['-f', `${home}/kamailio.cfg`, '-DD', '-E', '-Y', home],
     {folder: home, seconds: 300},
   );
   t.after(dispatcher.stop);

@@ -2,20 +2,28 @@
 import {execFile, execFileSync, spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {chownSync, existsSync, readdirSync, rmSync} from 'node:fs';
-import {join} from 'node:path';
+import {
+  chownSync,
+  existsSync,
+  readdirSync,
+  realpathSync,
+  rmSync,
+} from 'node:fs';
+import {dirname, join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {promisify} from 'node:util';
 import {createPostgresDatabase, runSql} from './databases.js';
 import {freePort, HOST, needPeer, newFolder} from './peers/launch.js';
+import {needProgram} from './programs.js';
 
 // Debian keeps the server's programs off PATH.
 const DEBIAN_ROOT = '/usr/lib/postgresql';
-if (existsSync(DEBIAN_ROOT)) {
-  const newest = Math.max(...readdirSync(DEBIAN_ROOT).map(parseFloat));
-  process.env.PATH += `:${DEBIAN_ROOT}/${newest}/bin`;
-}
-const {skip: skipPostgres} = needPeer('initdb', 'postgresql');
+const debianFolders = (existsSync(DEBIAN_ROOT) ? readdirSync(DEBIAN_ROOT) : [])
+  .reverse()
+  .map((release) => join(DEBIAN_ROOT, release, 'bin'));
+const initdb = needProgram('initdb', 'postgresql', debianFolders);
+const timeout = needPeer('timeout', 'coreutils');
+const skipPostgres = initdb.skip || timeout.skip;
 
 const SETTINGS = {
   listen_addresses: HOST,
@@ -41,6 +49,7 @@ async function startPostgres({seconds = 600} = {}) {
   chownSync(cwd, user.uid ?? -1, user.gid ?? -1);
   const port = freePort();
   const url = `postgres://buzzer:${password}@${HOST}:${port}/postgres`;
+  const postgres = join(dirname(realpathSync(initdb.path)), 'postgres');
   let child;
   let exited;
 
@@ -49,8 +58,8 @@ async function startPostgres({seconds = 600} = {}) {
       ([name, value]) => `--${name}=${value}`,
     );
     child = spawn(
-      'timeout',
-      ['--foreground', '-sQUIT', seconds, 'postgres', '-Ddata', ...settings],
+      timeout.path,
+      ['--foreground', '-sQUIT', seconds, postgres, '-Ddata', ...settings],
       {cwd, stdio: ['ignore', 'ignore', 'pipe'], ...user},
     );
     let lastWords;
@@ -70,7 +79,7 @@ async function startPostgres({seconds = 600} = {}) {
   }
 
   await promisify(execFile)(
-    'initdb',
+    initdb.path,
     [
       ...['--pgdata=data', '--no-sync', '--no-locale', '--encoding=UTF8'],
       ...['--username=buzzer', '--auth=scram-sha-256'],

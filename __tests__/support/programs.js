@@ -8,12 +8,15 @@ const folders = [...process.env.PATH.split(delimiter), '/usr/sbin'];
  * Finds a system program that a suite needs. Pass `skip` on to `test` or `describe`.
  * @param {string | string[]} names the program, or the names that it goes by
  * @param {string} debianPackage
+ * @param {string[]} [moreFolders] where else it may be
  * @returns {{path: string | undefined, skip: string | false}}
  */
-function needProgram(names, debianPackage) {
+function needProgram(names, debianPackage, moreFolders = []) {
   const candidates = [names].flat();
   const path = candidates
-    .flatMap((name) => folders.map((folder) => join(folder, name)))
+    .flatMap((name) =>
+      [...folders, ...moreFolders].map((folder) => join(folder, name)),
+    )
     .find((file) => existsSync(file));
   if (path) {
     return {path, skip: false};

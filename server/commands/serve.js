@@ -30,7 +30,7 @@ function warnOfTypos(logger) {
 function handleSignals(server, logger) {
   // An operator's billing module may keep timers or sockets of its own open.
   const stop = () => server.stop().then(() => process.exit());
-  process.once('SIGINT', stop);
+  process.on('SIGINT', stop);
   process.on('SIGTERM', () => {
     const {calls} = server.phoneService.status();
     logger.info({calls}, 'taking no new calls, and stopping when these end');
