@@ -68,6 +68,7 @@ try {
     process.exitCode = error.exitCode && MISUSED;
   } else {
     console.error(error instanceof OperatorError ? error.message : error);
-    process.exitCode = error instanceof SettingError ? MISUSED : FAILED;
+    // An operator's module may hold the process open.
+    process.exit(error instanceof SettingError ? MISUSED : FAILED);
   }
 }

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import {randomInt} from 'node:crypto';
+import {once} from 'node:events';
 import {describe, test} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
+import WebSocket from 'ws';
 import {bodyOf, clientFor, signUp} from '../support/client.js';
-import {until} from '../support/server.js';
+import {spawnServer, until} from '../support/server.js';
 import {
   addOpenUnit,
   addRingingUnit,
@@ -199,4 +201,24 @@ describe('crashes and stops', {concurrency: 2}, () => {
       },
     );
   }
+});
+
+test('an app that has gone out of reach does not hold up a restart', async (t) => {
+  const server = await spawnServer();
+  t.after(() => server.stop('SIGKILL'));
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/events`);
+  t.after(() => socket.terminate());
+  await once(socket, 'open');
+  socket.pause();
+  server.child.kill('SIGTERM');
+  await until(() => server.child.exitCode === 0, 20_000);
+});
+
+test('a log that cannot be written does not stop the server', async (t) => {
+  const server = await spawnServer({BUZZER_LOG_LEVEL: 'debug'});
+  t.after(() => server.stop());
+  server.child.stderr.destroy();
+  await signUp(server);
+  await signUp(server);
+  assert.equal(await healthOf(server), 200);
 });

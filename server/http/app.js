@@ -53,10 +53,11 @@ async function logRequest(request, reply) {
 // Browsers open spare connections that never send a request, and closing would wait a minute for them.
 function cutConnectionsOnClose(app) {
   app.addHook('preClose', async () => {
-    setTimeout(
-      () => app.server.closeAllConnections(),
-      LAST_REQUESTS_MS,
-    ).unref();
+    setTimeout(() => {
+      app.server.closeAllConnections();
+      // A phone that is out of reach never answers its socket's close.
+      app.websocketServer.clients.forEach((socket) => socket.terminate());
+    }, LAST_REQUESTS_MS).unref();
   });
 }
 

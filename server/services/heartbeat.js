@@ -4,6 +4,7 @@ import {now} from '../clock.js';
 /** This server's row in `servers`. Each beat moves its expiry, which shows the others that it lives. */
 function createHeartbeat({db, serverId}) {
   let lastBeat = -Infinity;
+  let checking;
 
   async function beat() {
     await db('servers')
@@ -13,9 +14,13 @@ function createHeartbeat({db, serverId}) {
     lastBeat = performance.now();
   }
 
-  /** Writes, since a full disk still reads; but anyone can ask, so only once a second. */
-  const checkDatabase = () =>
+  // It writes, since a full disk still reads, but at most once a second.
+  const check = async () =>
     performance.now() - lastBeat > SECOND ? beat() : db('users').first('id');
+
+  /** Anyone can ask, so those who ask together share one query. */
+  const checkDatabase = () =>
+    (checking ??= check().finally(() => (checking = undefined)));
 
   return {beat, checkDatabase};
 }
