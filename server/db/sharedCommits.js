@@ -1,10 +1,13 @@
 import {transactCompiled} from './compiledQueries.js';
 import {isPostgres} from './database.js';
 
+const LONGEST_WAIT_MS = 25;
+
 /**
  * Gives a `transact(work)` for the busiest writes. SQLite waits for the disk at each commit, so
  * work that arrives together shares one; PostgreSQL does that by itself. Work may run twice, so
- * it must touch nothing but the database.
+ * it must touch nothing but the database. With `{canWait: true}`, it gives more urgent work a
+ * moment to come along.
  */
 function shareCommits(db) {
   const alone = (work) => transactCompiled(db, work);
@@ -13,10 +16,15 @@ function shareCommits(db) {
   }
 
   let waiting = [];
+  let soon;
+  let later;
 
   async function commitWaiting() {
     const jobs = waiting;
     waiting = [];
+    clearImmediate(soon);
+    clearTimeout(later);
+    soon = later = undefined;
     try {
       const results = await alone(async (run) => {
         const done = [];
@@ -35,10 +43,13 @@ function shareCommits(db) {
     }
   }
 
-  return (work) =>
+  return (work, {canWait = false} = {}) =>
     new Promise((resolve, reject) => {
-      if (waiting.push({work, resolve, reject}) === 1) {
-        setImmediate(commitWaiting);
+      waiting.push({work, resolve, reject});
+      if (canWait) {
+        later ??= setTimeout(commitWaiting, LONGEST_WAIT_MS);
+      } else {
+        soon ??= setImmediate(commitWaiting);
       }
     });
 }

@@ -20,6 +20,9 @@ const LIVE_OUTCOMES = ['ringing', 'opened'];
 function createBuzzes(context) {
   const {db, bus, unitViews, notifications, serverId, logger} = context;
   const transact = shareCommits(db);
+  // No caller waits for a call's results, so they can share the next call's commit.
+  const store = (query, values) =>
+    transact((run) => run(query, values), {canWait: true});
   const queries = compileBuzzQueries(db);
   const unitNews = unitChanges(context, 'unit');
   const phoneNews = unitChanges(context, 'phones');
@@ -111,9 +114,7 @@ function createBuzzes(context) {
   async function storeEventually(row) {
     for (;;) {
       try {
-        return (
-          (await transact((run) => run(queries.updateEntry, row))).length > 0
-        );
+        return (await store(queries.updateEntry, row)).length > 0;
       } catch (err) {
         logger.warn(
           {err, callId: row.id},
@@ -177,14 +178,12 @@ function createBuzzes(context) {
     if (result === lastResult && !always) {
       return;
     }
-    const changed = transact((run) =>
-      run(queries.notePhoneResult, {
-        id,
-        number,
-        lastResult: result,
-        lastResultAt: now(),
-      }),
-    );
+    const changed = store(queries.notePhoneResult, {
+      id,
+      number,
+      lastResult: result,
+      lastResultAt: now(),
+    });
     await track(
       changed
         .then(phoneNews.announceRows)

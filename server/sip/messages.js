@@ -99,10 +99,26 @@ function parseMessage(datagram, peer) {
 const oneLine = (value) =>
   typeof value === 'string' ? value.replace(LINE_BREAK, ' ') : value;
 
+// The sip package would capitalise each name afresh, which costs more than the rest of printing.
+const printedNames = new Map([
+  ['call-id', 'Call-ID'],
+  ['cseq', 'cseq'],
+]);
+
+function printedName(name) {
+  if (!printedNames.has(name))
+    printedNames.set(
+      name,
+      name.replace(/\b[a-z]/g, (letter) => letter.toUpperCase()),
+    );
+  return printedNames.get(name);
+}
+
 function serializeMessage({method, uri, status, reason, headers, content}) {
   const message = {method, uri: oneLine(uri), status, reason, content};
   message.headers = {};
-  for (const name in headers) message.headers[name] = oneLine(headers[name]);
+  for (const name in headers)
+    message.headers[printedName(name)] = oneLine(headers[name]);
   return Buffer.from(sip.stringify(message), 'latin1');
 }
 
