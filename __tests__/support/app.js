@@ -23,6 +23,30 @@ const withUserActions = (page) => {
     /** Names are matched whole, unless they are regular expressions. */
     hit: (name, role) => control(name, role).click(),
     enter: (label, value) => field(label).fill(value),
+    /** Keeps back the reply to one request, until `release` has let the page draw it. */
+    async holdReply(method, path) {
+      let letGo;
+      const released = new Promise((resolve) => (letGo = resolve));
+      const isPath = ({pathname}) => pathname === path;
+      const isIt = (request) =>
+        request.method() === method && isPath(new URL(request.url()));
+      await page.route(isPath, async (route) => {
+        if (!isIt(route.request())) {
+          return route.fallback();
+        }
+        const response = await route.fetch();
+        await released;
+        return route.fulfill({response});
+      });
+      return {
+        async release() {
+          const finished = page.waitForEvent('requestfinished', isIt);
+          letGo();
+          await finished;
+          await page.evaluate(() => new Promise(requestIdleCallback));
+        },
+      };
+    },
     async pick(name, option) {
       await control(name).click();
       await page.getByRole('dialog').getByRole('radio', {name: option}).click();
@@ -126,4 +150,5 @@ export {
   roommate,
   signUpInApp,
   useApp,
+  withUserActions,
 };

@@ -4,7 +4,7 @@ import {signedIn, signedOut} from '../redux/session';
 import store from '../redux/store';
 import {queryClient, updateCached} from './cache';
 import {request} from './client';
-import {endsToken} from './session';
+import {endsToken, replaceSession} from './session';
 import useCreate from './useCreate';
 
 const accountKey = ['account'];
@@ -40,11 +40,8 @@ const useForgotPassword = () =>
 const useResetPassword = () =>
   useMutation({
     mutationFn: (values) => request('post', '/auth/reset', values),
-    onSuccess: (reply) => {
-      // The link may be opened where someone else is signed in.
-      store.dispatch(signedOut());
-      startSession(reply);
-    },
+    // The link may be opened where someone else is signed in.
+    onSuccess: ({token}) => replaceSession(token),
   });
 
 const useChangeAccount = () =>

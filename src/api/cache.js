@@ -36,10 +36,12 @@ const persistOptions = {
   },
 };
 
+/** Empties each query in place: a screen that is still open would keep showing one that was removed. */
 const forgetAccountData = () => {
-  queryClient.removeQueries({
-    predicate: ({queryKey}) => queryKey[0] !== 'config',
-  });
+  queryClient
+    .getQueryCache()
+    .findAll({predicate: ({queryKey}) => queryKey[0] !== 'config'})
+    .forEach((query) => query.reset());
   persister.removeClient();
 };
 

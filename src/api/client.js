@@ -28,6 +28,15 @@ const describeFailure = ({code, response}) => {
   return {code: unreachable ? 'unreachable' : 'unexpected'};
 };
 
+const tokenOf = ({headers}) =>
+  headers.getAuthorization()?.replace('Bearer ', '');
+
+/** A change that was answered after its sender signed out must not reach the next person's lists. */
+const outlivedSession = (request) =>
+  request.method !== 'get' &&
+  tokenOf(request) &&
+  tokenOf(request) !== currentToken();
+
 const client = axios.create({
   baseURL: serverAddress,
   timeout: 15_000,
@@ -45,17 +54,20 @@ client.interceptors.request.use((request) => {
 client.interceptors.response.use(
   (response) => {
     store.dispatch(reachabilityChanged(true));
+    if (outlivedSession(response.config)) {
+      throw new RequestError({code: 'unauthorized', status: 401});
+    }
     return response;
   },
   (error) => {
-    const {method, url, headers} = error.config;
+    const {method, url} = error.config;
     const failure = describeFailure(error);
     noteFailedRequest({method, url, status: error.response?.status});
     if (failure.code !== 'timeout') {
       store.dispatch(reachabilityChanged(failure.code !== 'unreachable'));
     }
     if (failure.status === 401) {
-      expireToken(headers.getAuthorization()?.replace('Bearer ', ''));
+      expireToken(tokenOf(error.config));
     }
     throw new RequestError(failure);
   },

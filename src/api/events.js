@@ -3,6 +3,8 @@ import {probeServer} from './config';
 import {expireToken} from './session';
 
 const tokenEnded = 4401;
+// Time for another tab that changed the password to share the new token.
+const newTokenWaitMs = 1500;
 const firstRetryMs = 500;
 const longestRetryMs = 15_000;
 
@@ -34,10 +36,13 @@ const connectEvents = (token) => {
       listeners.forEach((listener) => listener(event));
     };
     socket.onclose = ({code}) => {
-      retryTimer = setTimeout(open, retryDelay(failures++));
       if (code === tokenEnded) {
-        expireToken(token);
+        retryTimer = setTimeout(() => {
+          open();
+          expireToken(token);
+        }, newTokenWaitMs);
       } else {
+        retryTimer = setTimeout(open, retryDelay(failures++));
         probeServer();
       }
     };

@@ -1,7 +1,12 @@
 import {persistQueryClient} from '@tanstack/react-query-persist-client';
 
 import {reportError} from '../native/crashReports';
-import {clearToken, loadToken, saveToken} from '../native/tokenStorage';
+import {
+  clearToken,
+  loadToken,
+  onTokenChange,
+  saveToken,
+} from '../native/tokenStorage';
 import {selectToken, signedIn, signedOut} from '../redux/session';
 import store from '../redux/store';
 import {forgetAccountData, persistOptions, queryClient} from './cache';
@@ -11,10 +16,12 @@ const endsToken = ['endsToken'];
 
 const currentToken = () => selectToken(store.getState());
 
+const isEndingToken = () =>
+  queryClient.isMutating({mutationKey: endsToken}) > 0;
+
 /** The server no longer accepts `token`. Late news about one that was replaced changes nothing. */
 const expireToken = (token) => {
-  const expected = queryClient.isMutating({mutationKey: endsToken}) > 0;
-  if (token === currentToken() && !expected) {
+  if (token === currentToken() && !isEndingToken()) {
     store.dispatch(signedOut({expired: true}));
   }
 };
@@ -46,6 +53,22 @@ const keepTokenSaved = () => {
   });
 };
 
+/** Forgets whoever is signed in, and goes on with `token` if there is one. */
+const replaceSession = (token) => {
+  store.dispatch(signedOut());
+  if (token) {
+    store.dispatch(signedIn(token));
+    queryClient.invalidateQueries();
+  }
+};
+
+/** Tabs share one saved cache, so they must all be the same person. */
+const followOtherTab = (token) => {
+  if (token !== currentToken() && !isEndingToken()) {
+    replaceSession(token);
+  }
+};
+
 /** Brings back the token and the cached lists of the last run, with no need for a network. */
 const restoreSession = async () => {
   const [, cacheRestored] = persistQueryClient(persistOptions);
@@ -60,6 +83,7 @@ const restoreSession = async () => {
   }
   queryClient.invalidateQueries();
   keepTokenSaved();
+  onTokenChange(followOtherTab);
 };
 
-export {currentToken, endsToken, expireToken, restoreSession};
+export {currentToken, endsToken, expireToken, replaceSession, restoreSession};

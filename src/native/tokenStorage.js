@@ -14,4 +14,7 @@ const saveToken = (token) => setItem(KEY, token, OPTIONS);
 
 const clearToken = () => deleteItem(KEY, OPTIONS);
 
-export {loadToken, saveToken, clearToken};
+/** Only a browser has other tabs that share the token. */
+const onTokenChange = () => {};
+
+export {loadToken, saveToken, clearToken, onTokenChange};

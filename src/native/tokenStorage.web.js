@@ -6,4 +6,12 @@ const saveToken = async (token) => localStorage.setItem(KEY, token);
 
 const clearToken = async () => localStorage.removeItem(KEY);
 
-export {loadToken, saveToken, clearToken};
+/** Calls `listener` with the token, or null, when another tab has changed it. */
+const onTokenChange = (listener) =>
+  window.addEventListener('storage', ({key}) => {
+    if (key === KEY) {
+      listener(localStorage.getItem(KEY));
+    }
+  });
+
+export {loadToken, saveToken, clearToken, onTokenChange};
