@@ -1,6 +1,7 @@
 const units = {
   title: 'Units',
   add: 'Add a unit',
+  search: 'Search by name or number',
   discard: 'Discard {{label}}',
   noNumber: 'No number yet',
   noEntries: 'No entries yet',

@@ -53,7 +53,7 @@ const addUnit = {
   email: {
     title: 'Courriel au gestionnaire',
     heading: 'Avisez le gestionnaire de l’immeuble',
-    text: 'C’est lui qui change le numéro que compose l’interphone. Ce courriel contient tout le nécessaire.',
+    text: 'Cette personne change le numéro que compose l’interphone. Ce courriel contient tout le nécessaire.',
     subject: 'Objet',
     body: 'Message',
     language: 'Langue du courriel',

@@ -26,7 +26,7 @@ const common = {
   connection: {
     offline: 'Vous êtes hors ligne.',
     unreachable: 'Le serveur est injoignable.',
-    readOnly: 'Données en mémoire affichées; aucune modification possible.',
+    readOnly: 'Les données enregistrées sont en lecture seule.',
   },
   unsaved: {
     title: 'Abandonner vos modifications?',

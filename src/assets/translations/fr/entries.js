@@ -6,7 +6,7 @@ const entries = {
     missed_call: 'Appel manqué',
   },
   sources: {
-    forwarded_call: 'Répondu par {{name}}',
+    forwarded_call: 'Appel pris par {{name}}',
     fob_entry: 'Clé : {{name}}',
     schedule_entry: 'Horaire : {{name}}',
   },

@@ -25,7 +25,7 @@ const errors = {
     'Cet indicatif ne dessert pas la province ou l’État choisi.',
   region_locked: 'Libérez le numéro avant de changer de région.',
   time_zone_unknown: 'Choisissez un fuseau horaire dans la liste.',
-  door_tone_invalid: 'Choisissez une touche : 0 à 9, # ou *.',
+  door_tone_invalid: 'Choisissez une touche : 0 à 9, # ou *.',
   unit_limit: `Un compte peut avoir jusqu’à ${limits.unitsPerAccount} logements.`,
 
   receipt_invalid: 'Cet achat n’a pas pu être vérifié.',
@@ -98,7 +98,7 @@ const errors = {
   unexpected: 'Un problème est survenu. Réessayez.',
   store_refused: 'Le paiement a été refusé et rien ne vous a été facturé.',
   store_timeout:
-    'La boutique n’a pas répondu. Réessayez : vous ne paierez pas deux fois.',
+    'La boutique n’a pas répondu. Réessayez : vous ne paierez pas deux fois.',
 };
 
 export default errors;

@@ -16,7 +16,8 @@ const forwarding = {
   moved: '{{name}} : position {{position}} sur {{total}}.',
   ring: 'Sonner',
   ringPhone: 'Faire sonner ce téléphone : {{name}}',
-  ringing: 'Appel de {{name}}. Essais restants aujourd’hui : {{ringsLeft}}.',
+  ringing:
+    'Sonnerie envoyée à {{name}}. Essais restants aujourd’hui : {{ringsLeft}}.',
   troubles: {
     refused: 'Injoignable : le dernier appel a été refusé.',
     blocked: 'Injoignable : le dernier appel a été bloqué.',

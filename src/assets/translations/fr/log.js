@@ -3,7 +3,7 @@ export default {
   about:
     'Chaque appel et chaque entrée par clé ou par horaire paraît ici en direct.',
   emptyFiltered: 'Il n’y en a aucune de ce type.',
-  filter: 'Filtrer',
+  filter: 'Filtre',
   filters: {
     all: 'Toutes les entrées',
     forwarded_call: 'Appels renvoyés',

@@ -25,15 +25,15 @@ const plans = {
     pay: 'Payer {{price}}',
     renews: {
       month:
-        'Se renouvelle chaque mois à {{price}}, sauf si vous le désactivez dans les réglages du logement.',
-      year: 'Se renouvelle chaque année à {{price}}, sauf si vous le désactivez dans les réglages du logement.',
+        'Se renouvelle chaque mois à {{price}}, sauf si vous désactivez le renouvellement dans les réglages du logement.',
+      year: 'Se renouvelle chaque année à {{price}}, sauf si vous désactivez le renouvellement dans les réglages du logement.',
     },
   },
   store: {
     label: 'La boutique locale va',
     approve: 'Approuver',
     refuse: 'Refuser',
-    timeout: 'Expirer',
+    timeout: 'Tarder',
   },
   troubles: {
     pending: {

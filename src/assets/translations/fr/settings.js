@@ -5,10 +5,10 @@ const settings = {
   doorTone: {
     title: 'Tonalité d’ouverture',
     value: 'Touche {{tone}}',
-    text: 'La touche que vous pressez pendant l’appel pour ouvrir. Les clés virtuelles et les horaires l’envoient pour vous. Dans le doute, demandez à l’immeuble.',
+    text: 'La touche sur laquelle vous appuyez pendant l’appel pour ouvrir. Les clés virtuelles et les horaires l’envoient pour vous. Dans le doute, demandez à l’immeuble.',
   },
   notifications: {
-    title: 'Me notifier pour',
+    title: 'Notifications à recevoir',
     call: 'Appels pris ou manqués',
     fob: 'Entrées par clé virtuelle',
     schedule: 'Entrées par horaire',
@@ -29,8 +29,8 @@ const settings = {
     action: 'Demander un remboursement',
     until: 'Offert jusqu’au {{date}}',
     title: 'Rembourser votre premier forfait?',
-    text: 'Vous êtes remboursé et les appels cessent aussitôt. Un compte n’a droit qu’à un seul remboursement.',
-    confirm: 'Rembourser et mettre fin',
+    text: 'Votre paiement est remboursé et les appels cessent aussitôt. Un compte n’a droit qu’à un seul remboursement.',
+    confirm: 'Rembourser et résilier',
     done: 'Votre forfait a été remboursé.',
   },
   cancel: {

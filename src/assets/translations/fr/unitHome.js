@@ -26,7 +26,7 @@ const unitHome = {
     },
     buzz: {
       title: 'Essayer l’interphone',
-      text: 'Sonnez depuis le hall, répondez et faites le {{tone}}.',
+      text: 'Sonnez depuis l’entrée, répondez et faites le {{tone}}.',
     },
     practiceBuzz: {
       title: 'Essayer l’interphone',

@@ -1,6 +1,7 @@
 const units = {
   title: 'Logements',
   add: 'Ajouter un logement',
+  search: 'Chercher un nom ou un numéro',
   discard: 'Abandonner {{label}}',
   noNumber: 'Aucun numéro',
   noEntries: 'Aucune entrée pour l’instant',
@@ -21,7 +22,7 @@ const units = {
   },
   empty: {
     title: 'Ajoutez votre premier logement',
-    text: 'Choisissez un forfait et un numéro local, puis transmettez-le au gestionnaire de l’immeuble. Comptez environ deux minutes.',
+    text: 'Choisissez un forfait et un numéro local, puis transmettez ce numéro au gestionnaire de l’immeuble. Comptez environ deux minutes.',
     action: 'Commencer',
   },
   missing: {
