@@ -77,6 +77,7 @@ describe('connection and addresses', {skip}, () => {
 
     await page.sees(/^The server cannot be reached. Showing saved data/);
     assert.ok(await page.control('Save').isDisabled());
+    assert.ok(await page.control('Try again').isDisabled());
     await page.unrouteAll({behavior: 'ignoreErrors'});
     await page.hit('Save');
     await page.sees('1 of 5');

@@ -14,6 +14,7 @@ export default {
   createChannel: jest.fn(async ({id}) => id),
   displayNotification: jest.fn(async ({id}) => id),
   cancelDisplayedNotifications: jest.fn(async () => {}),
+  getInitialNotification: jest.fn(async () => null),
   onBackgroundEvent: jest.fn(),
   onForegroundEvent: jest.fn(() => () => {}),
 };

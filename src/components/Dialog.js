@@ -1,11 +1,20 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {radius, space} from '../assets/theme';
 import useColors from '../hooks/useColors';
 import useLayout from '../hooks/useLayout';
+import {isRepeatTap} from '../native/isRepeatTap';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Scroller from './Scroller';
@@ -27,12 +36,19 @@ const Dialog = ({
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
   const docked = !useLayout().isWide && sheet;
+  const isFocused = useIsFocused();
+
+  // The browser's Back or a notification can change the screen underneath.
+  useEffect(() => {
+    if (!isFocused) {
+      onClose();
+    }
+  }, [isFocused, onClose]);
 
   return (
     <Modal
       isVisible
       aria-label={title}
-      avoidKeyboard
       statusBarTranslucent
       deviceWidth={width}
       deviceHeight={height}
@@ -45,56 +61,64 @@ const Dialog = ({
           aria-label={t('common.close')}
           tabIndex={-1}
           style={styles.backdrop}
-          onPress={onClose}
+          onPress={(event) => !isRepeatTap(event) && onClose()}
         />
       }
       onBackButtonPress={onClose}
-      style={[
-        styles.frame,
-        {paddingTop: insets.top + space.s},
-        docked ? styles.dockedFrame : styles.floatingFrame,
-      ]}
+      style={styles.modal}
     >
-      <View
-        onAccessibilityEscape={onClose}
+      {/* The library's avoidKeyboard leaves Android to resize the window, which an edge-to-edge one never does. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
         style={[
-          styles.box,
-          {backgroundColor: colors.card, borderColor: colors.line},
-          docked
-            ? [styles.docked, {paddingBottom: insets.bottom}]
-            : styles.floating,
-          tall && styles.tall,
+          styles.frame,
+          {paddingTop: insets.top + space.l},
+          docked ? styles.dockedFrame : styles.floatingFrame,
         ]}
       >
-        <View style={styles.heading}>
-          <AppText variant="title" level={2} style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.box,
+            {backgroundColor: colors.card, borderColor: colors.line},
+            docked
+              ? [styles.docked, {paddingBottom: insets.bottom}]
+              : [styles.floating, {marginBottom: insets.bottom + space.l}],
+            tall && styles.tall,
+          ]}
+        >
+          <View style={styles.heading}>
+            <AppText variant="title" level={2} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          {top && <View style={styles.top}>{top}</View>}
+          <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
         </View>
-        {top && <View style={styles.top}>{top}</View>}
-        <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 };
 
 const styles = StyleSheet.create({
   backdrop: {flex: 1, backgroundColor: '#000000'},
-  frame: {margin: 0},
+  modal: {margin: 0},
+  frame: {flex: 1},
   dockedFrame: {justifyContent: 'flex-end'},
-  floatingFrame: {paddingHorizontal: space.s, paddingBottom: space.s},
+  floatingFrame: {justifyContent: 'center', paddingHorizontal: space.l},
   box: {flexShrink: 1, overflow: 'hidden'},
   docked: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
   floating: {
-    width: '96%',
+    width: '100%',
     maxWidth: 440,
     borderWidth: 1,
     alignSelf: 'center',

@@ -17,7 +17,8 @@ const ErrorNotice = ({error, onRetry}) => {
       tone="danger"
       text={problemText(error.code)}
       action={
-        onRetry && !refused && {label: t('common.retry'), onPress: onRetry}
+        onRetry &&
+        !refused && {edits: true, label: t('common.retry'), onPress: onRetry}
       }
     />
   );

@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '../assets/theme';
 import AppText from './AppText';
 import Dialog from './Dialog';
-import Input from './Input';
 import RadioRow from './RadioRow';
+import SearchBox from './SearchBox';
 
 /**
  * A sheet that picks one of many options. `search(text)` gives the options that match, and adds a search box.
@@ -24,13 +24,11 @@ const PickerDialog = ({title, options, search, value, onPick, onClose}) => {
   };
 
   const searchBox = search && (
-    <Input
-      aria-label={t('common.search')}
-      placeholder={t('common.search')}
+    <SearchBox
+      label={t('common.search')}
       value={typed}
       onChangeText={setTyped}
-      autoCorrect={false}
-      enterKeyHint="search"
+
       onSubmitEditing={() => shown.length === 1 && pick(shown[0])}
     />
   );

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
 import {sizes} from '../assets/theme';
+import {isRepeatTap} from '../native/isRepeatTap';
 
 // Any darker, and a hovered link on the page colour falls under 4.5:1.
 const pressedColor = 'rgba(128, 96, 84, 0.12)';
@@ -28,7 +29,8 @@ const Touchable = ({
     <TouchableRipple
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      // The rest of a double tap would land on what the first half brought up, such as Pay.
+      onPress={(event) => !isRepeatTap(event) && onPress()}
       onKeyDown={pressOnSpace}
       borderless
       rippleColor={pressedColor}

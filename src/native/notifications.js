@@ -6,7 +6,11 @@ import notifee, {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {Linking, Platform} from 'react-native';
 
+import {reportError} from './crashReports';
+
 const ASKED_KEY = 'virtual-buzzer.askedToNotify';
+
+let launchChecked = false;
 
 const canOpenSystemSettings = true;
 
@@ -76,6 +80,16 @@ const onNotificationPress = (handler) => {
   };
   notifee.onBackgroundEvent(onEvent);
   const stopForegroundEvents = notifee.onForegroundEvent(onEvent);
+  // iOS reports the tap that started the app as an event. Android has to be asked.
+  if (Platform.OS === 'android' && !launchChecked) {
+    launchChecked = true;
+    notifee
+      .getInitialNotification()
+      .then(
+        (detail) => detail && onEvent({type: EventType.PRESS, detail}),
+        reportError,
+      );
+  }
   return () => {
     listening = false;
     stopForegroundEvents();

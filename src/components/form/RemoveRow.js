@@ -1,22 +1,22 @@
-import {useNavigation} from '@react-navigation/native';
 import {useFormContext} from 'react-hook-form';
 
+import useLeave from '../../hooks/useLeave';
 import Card from '../Card';
 import ConfirmRow from '../ConfirmRow';
 
 /** A ConfirmRow that ends what its form edits, then leaves without asking about unsaved changes. */
 const RemoveRow = (props) => {
-  const navigation = useNavigation();
+  const leave = useLeave();
   const {reset} = useFormContext();
 
-  const leave = () => {
+  const finish = () => {
     reset();
-    navigation.goBack();
+    leave();
   };
 
   return (
     <Card>
-      <ConfirmRow onDone={leave} {...props} />
+      <ConfirmRow onDone={finish} {...props} />
     </Card>
   );
 };

@@ -7,18 +7,20 @@ import Screen from '../../components/Screen';
 import EmailField from '../../components/form/EmailField';
 import FormPage from '../../components/form/FormPage';
 import PasswordField from '../../components/form/PasswordField';
+import useLeave from '../../hooks/useLeave';
 import useServerForm from '../../hooks/useServerForm';
 import useToast from '../../hooks/useToast';
 
-const ChangeEmail = ({navigation}) => {
+const ChangeEmail = () => {
   const {t} = useTranslation();
+  const leave = useLeave();
   const showToast = useToast();
   const form = useServerForm({
     schema: changeEmailSchema,
     defaultValues: {email: '', password: ''},
     save: useChangeAccount().mutateAsync,
     onSaved: () => {
-      navigation.goBack();
+      leave();
       showToast(t('account.email.changed'));
     },
   });

@@ -6,18 +6,20 @@ import AppText from '../../components/AppText';
 import Screen from '../../components/Screen';
 import FormPage from '../../components/form/FormPage';
 import PasswordField from '../../components/form/PasswordField';
+import useLeave from '../../hooks/useLeave';
 import useServerForm from '../../hooks/useServerForm';
 import useToast from '../../hooks/useToast';
 
-const ChangePassword = ({navigation}) => {
+const ChangePassword = () => {
   const {t} = useTranslation();
+  const leave = useLeave();
   const showToast = useToast();
   const form = useServerForm({
     schema: changePasswordSchema,
     defaultValues: {currentPassword: '', newPassword: ''},
     save: useChangePassword().mutateAsync,
     onSaved: () => {
-      navigation.goBack();
+      leave();
       showToast(t('account.password.changed'));
     },
   });

@@ -48,9 +48,12 @@ const PlaceForm = ({unit}) => {
     onSaved: (saved) => {
       if (isNew) {
         dispatch(newUnitDrafted(null));
-        navigation.setParams({unitId: saved.id});
       }
-      continueSetup(navigation, saved);
+      // After a slow reply the user may have gone back, and should stay there.
+      if (navigation.isFocused()) {
+        navigation.setParams({unitId: saved.id});
+        continueSetup(navigation, saved);
+      }
     },
   });
 

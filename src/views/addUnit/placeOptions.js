@@ -4,14 +4,9 @@ import {
   searchRegions,
   timeZones,
 } from '../../../rules/regions';
+import {plainLetters} from '../plainLetters';
 
 // The `options` and `search` of the pickers that say where a unit is.
-
-const fold = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 const regionPicker = (country, language) => {
   const toOption = ({code, names}) => ({value: code, label: names[language]});
@@ -19,7 +14,9 @@ const regionPicker = (country, language) => {
     options: regions
       .filter((region) => region.country === country)
       .map(toOption)
-      .sort((a, b) => fold(a.label).localeCompare(fold(b.label))),
+      .sort((a, b) =>
+        plainLetters(a.label).localeCompare(plainLetters(b.label)),
+      ),
     search: (typed) => searchRegions(typed, country).map(toOption),
   };
 };
@@ -36,7 +33,7 @@ const areaCodePicker = ({country, region}, language) => {
     options,
     search: (typed) =>
       options.filter(({label, detail}) =>
-        fold(`${label} ${detail}`).includes(fold(typed)),
+        plainLetters(`${label} ${detail}`).includes(plainLetters(typed)),
       ),
   };
 };

@@ -22,7 +22,7 @@ const Welcome = ({navigation}) => {
   const {t, i18n} = useTranslation();
   const dispatch = useDispatch();
   const {height} = useWindowDimensions();
-  const {isWide} = useLayout();
+  const {isWide, isCramped} = useLayout();
   const {practice} = useConfig();
   const expired = useSelector((state) => state.session.expired);
   const other = languageOptions.find(({value}) => value !== i18n.language);
@@ -54,7 +54,7 @@ const Welcome = ({navigation}) => {
             />
           </View>
           <View style={[styles.words, isWide && styles.half]}>
-            <AppText variant="display" color={white}>
+            <AppText variant={isCramped ? 'title' : 'display'} color={white}>
               {t('auth.welcome.promise')}
             </AppText>
             <AppText color={white} style={styles.explanation}>

@@ -1,15 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {formatAsTyped, formatPhoneNumber} from '../../../rules/phoneNumbers';
 import {phoneFormSchema} from '../../../rules/schemas';
 import {useDeletePhone, usePhones, useSavePhone} from '../../api/phones';
 import LoadedItem from '../../components/LoadedItem';
-import Screen from '../../components/Screen';
+import UnitScreen from '../../components/UnitScreen';
 import FormPage from '../../components/form/FormPage';
 import RemoveRow from '../../components/form/RemoveRow';
 import SwitchField from '../../components/form/SwitchField';
 import TextField from '../../components/form/TextField';
+import useLeave from '../../hooks/useLeave';
 import useServerForm from '../../hooks/useServerForm';
 
 // Formatting an edit in the middle would throw the caret to the end, and would put back a deleted bracket.
@@ -22,7 +22,7 @@ const formatAtEnd = (typed, before) =>
 
 const PhoneFields = ({unitId, phone, phones}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const savePhone = useSavePhone(unitId);
   const deletePhone = useDeletePhone(unitId);
   // After a time-out the list may hold this very phone, and only the server can tell that from a duplicate.
@@ -37,7 +37,7 @@ const PhoneFields = ({unitId, phone, phones}) => {
       confirmAnswer: phone?.confirmAnswer ?? false,
     },
     save: (values) => savePhone.mutateAsync({id: phone?.id, ...values}),
-    onSaved: () => navigation.goBack(),
+    onSaved: leave,
   });
 
   return (
@@ -88,15 +88,21 @@ const PhoneFields = ({unitId, phone, phones}) => {
 const PhoneForm = ({route}) => {
   const {t} = useTranslation();
   const {unitId, phoneId} = route.params;
+  const query = usePhones(unitId);
 
   return (
-    <Screen title={t(phoneId ? 'forwarding.edit' : 'forwarding.add')}>
-      <LoadedItem query={usePhones(unitId)} id={phoneId}>
-        {(phone, phones) => (
-          <PhoneFields unitId={unitId} phone={phone} phones={phones} />
-        )}
-      </LoadedItem>
-    </Screen>
+    <UnitScreen
+      title={t(phoneId ? 'forwarding.edit' : 'forwarding.add')}
+      unitId={unitId}
+    >
+      {() => (
+        <LoadedItem query={query} id={phoneId}>
+          {(phone, phones) => (
+            <PhoneFields unitId={unitId} phone={phone} phones={phones} />
+          )}
+        </LoadedItem>
+      )}
+    </UnitScreen>
   );
 };
 

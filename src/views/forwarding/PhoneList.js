@@ -9,6 +9,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ErrorNotice from '../../components/ErrorNotice';
+import useLayout from '../../hooks/useLayout';
 import useToast from '../../hooks/useToast';
 import MoveButtons from './MoveButtons';
 import PhoneRow from './PhoneRow';
@@ -18,6 +19,7 @@ const PhoneList = ({unit, phones}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
+  const {isCramped} = useLayout();
   const reorder = useReorderPhones(unit.id);
   const [reordering, setReordering] = useState(false);
   const canReorder = phones.length > 1;
@@ -64,8 +66,8 @@ const PhoneList = ({unit, phones}) => {
         ))}
       </Card>
       <ErrorNotice error={reorder.error} />
-      <View style={styles.foot}>
-        <AppText variant="detail" muted style={styles.note}>
+      <View style={isCramped ? styles.stackedFoot : styles.foot}>
+        <AppText variant="detail" muted style={!isCramped && styles.note}>
           {t('forwarding.howItRings', {tone: unit.doorTone})}
         </AppText>
         {canReorder && (
@@ -90,6 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     columnGap: space.s,
   },
+  stackedFoot: {alignItems: 'flex-start'},
   note: {flexGrow: 1, flexBasis: '58%'},
 });
 

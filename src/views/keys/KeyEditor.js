@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {keySchema} from '../../../rules/schemas';
@@ -7,6 +6,7 @@ import FormPage from '../../components/form/FormPage';
 import RemoveRow from '../../components/form/RemoveRow';
 import TextField from '../../components/form/TextField';
 import Notice from '../../components/Notice';
+import useLeave from '../../hooks/useLeave';
 import useServerForm from '../../hooks/useServerForm';
 import useToast from '../../hooks/useToast';
 import WindowFields from '../windows/WindowFields';
@@ -18,7 +18,7 @@ const newKey = {holderName: '', type: 'always'};
 
 const KeyEditor = ({unit, virtualKey = newKey}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const showToast = useToast();
   const shareKey = useShareKey(unit);
   const saveKey = useSaveKey(unit.id);
@@ -26,7 +26,7 @@ const KeyEditor = ({unit, virtualKey = newKey}) => {
   const {id, holderName, status, url} = virtualKey;
 
   const onSaved = (saved) => {
-    navigation.goBack();
+    leave();
     if (saved.status === 'expired') {
       showToast(t('keys.savedExpired'));
     } else if (saved.url !== url) {

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {scheduleSchema} from '../../../rules/schemas';
@@ -7,6 +6,7 @@ import FormPage from '../../components/form/FormPage';
 import RemoveRow from '../../components/form/RemoveRow';
 import SwitchField from '../../components/form/SwitchField';
 import TextField from '../../components/form/TextField';
+import useLeave from '../../hooks/useLeave';
 import useServerForm from '../../hooks/useServerForm';
 import useToast from '../../hooks/useToast';
 import WindowFields from '../windows/WindowFields';
@@ -16,14 +16,14 @@ const newSchedule = {name: '', type: 'weekly', enabled: true};
 
 const ScheduleEditor = ({unit, schedule = newSchedule}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const leave = useLeave();
   const showToast = useToast();
   const saveSchedule = useSaveSchedule(unit.id);
   const deleteSchedule = useDeleteSchedule(unit.id);
   const {id, name, enabled} = schedule;
 
   const onSaved = (saved) => {
-    navigation.goBack();
+    leave();
     if (!id && !saved.enabled) {
       showToast(t('schedules.savedEnded'));
     }

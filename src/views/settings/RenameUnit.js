@@ -1,20 +1,20 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {unitChangesSchema} from '../../../rules/schemas';
 import {useChangeUnit} from '../../api/units';
 import UnitScreen from '../../components/UnitScreen';
 import FormPage from '../../components/form/FormPage';
+import useLeave from '../../hooks/useLeave';
 import useServerForm from '../../hooks/useServerForm';
 import LabelField from '../addUnit/LabelField';
 
 const LabelForm = ({unit}) => {
-  const navigation = useNavigation();
+  const leave = useLeave();
   const form = useServerForm({
     schema: unitChangesSchema,
     defaultValues: {label: unit.label},
     save: useChangeUnit(unit.id).mutateAsync,
-    onSaved: () => navigation.goBack(),
+    onSaved: leave,
   });
 
   return (

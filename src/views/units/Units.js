@@ -4,13 +4,10 @@ import {useUnits} from '../../api/units';
 import EmptyState from '../../components/EmptyState';
 import Loaded from '../../components/Loaded';
 import Page from '../../components/Page';
-import PageList from '../../components/PageList';
 import PracticeNotice from '../../components/PracticeNotice';
-import RefreshError from '../../components/RefreshError';
 import Screen from '../../components/Screen';
 import useReadOnly from '../../hooks/useReadOnly';
-import PermissionBanner from '../notifications/PermissionBanner';
-import UnitCard from './UnitCard';
+import UnitList from './UnitList';
 
 const Units = ({navigation}) => {
   const {t} = useTranslation();
@@ -43,14 +40,7 @@ const Units = ({navigation}) => {
       }}
     >
       {units.data?.length > 0 ? (
-        <PageList
-          data={units.data}
-          renderItem={({item}) => <UnitCard unit={item} />}
-          ListHeaderComponent={
-            units.error ? <RefreshError query={units} /> : <PermissionBanner />
-          }
-          ListFooterComponent={<PracticeNotice />}
-        />
+        <UnitList query={units} />
       ) : (
         <Page>
           <Loaded query={units}>{empty}</Loaded>
