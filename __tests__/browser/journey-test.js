@@ -13,6 +13,13 @@ import {
 import {skip} from '../support/browser.js';
 
 const firstLoadBudget = 600_000;
+const tapBudget = 16;
+
+/** Runs in the page. */
+const countTaps = () => {
+  window.taps = 0;
+  addEventListener('pointerdown', () => window.taps++, true);
+};
 
 describe('a new resident', {skip}, () => {
   const app = useApp();
@@ -20,6 +27,15 @@ describe('a new resident', {skip}, () => {
   test('goes from Welcome to an open door, by the screens alone', async (t) => {
     const page = await app.open(t);
     await page.sees('Practice mode: no real phone rings.');
+    await page.evaluate(countTaps);
+    // Typing in a field takes a tap, unless the field has the focus already.
+    page.enter = async (label, text) => {
+      const field = page.field(label);
+      if (!(await field.evaluate((box) => box === document.activeElement))) {
+        await field.click();
+      }
+      await field.fill(text);
+    };
     await signUpInApp(page, 'resident@example.com');
     await page.sees(/practice network.*local store/);
     await page.hit('Get started');
@@ -29,6 +45,10 @@ describe('a new resident', {skip}, () => {
     const number = await pickFirstNumber(page);
     await page.hit('I’ll do this later');
     await addPhoneInApp(page, roommate);
+    await page.sees('1 of 5');
+    const taps = await page.evaluate(() => window.taps);
+    t.diagnostic(`Welcome to a first phone: ${taps} taps`);
+    assert.ok(taps <= tapBudget, `${taps} taps`);
     await addPhoneInApp(page, frontDesk);
     await page.sees('2 of 5');
 
