@@ -18,7 +18,13 @@ const createLogger = (level, destination = process.stderr) =>
     {
       level,
       timestamp: pino.stdTimeFunctions.isoTime,
-      serializers: {err: describeError},
+      // Fastify and its plugins write lines of their own, which quote URLs and errors.
+      serializers: {
+        err: describeError,
+        msg: scrub,
+        path: scrub,
+        req: ({method}) => ({method}),
+      },
     },
     destination,
   );

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
+import {once} from 'node:events';
 import {after, beforeEach, test} from 'node:test';
+import WebSocket from 'ws';
 import {MINUTE} from '../../rules/time.js';
+import {newToken} from '../../server/services/secrets.js';
 import {timeWindowCases} from '../support/cases.js';
 import {addUnit, assertRefused, bodyOf, signUp} from '../support/client.js';
 import {startTestServer, travelTo} from '../support/server.js';
@@ -209,4 +212,25 @@ test('a unit has at most 50 active keys, whichever way they come', async () => {
     `${path}/${replies.find(({status}) => status === 201).body.id}/revoke`,
   );
   assert.equal((await bodyOf(revive())).status, 'active');
+});
+
+test('a link works with whatever a message left stuck to its end', async () => {
+  const key = await (await keyring()).add(always);
+  for (const tail of ['.', ').', '/', '%20Thanks', '%E2%80%9D', '/arm']) {
+    const page = await pageOf({url: key.url + tail});
+    assert.match(page, /I&#39;m at the door/, tail);
+    assert.ok(page.includes(`href="/k/${key.token}?lang=fr"`), tail);
+  }
+});
+
+test('tokens hold no punctuation for a chat app to cut off or style', () => {
+  for (const token of Array.from({length: 200}, newToken)) {
+    assert.match(token, /^[A-Za-z\d]{32}$/);
+  }
+});
+
+test("the HTTP libraries' own log lines hold no token", async () => {
+  const key = await (await keyring()).add(always);
+  await once(new WebSocket(key.url), 'close');
+  assert.ok(!server.logs.join().includes(key.token));
 });

@@ -31,8 +31,7 @@ function createKeyLinks(context) {
   /** @returns {Promise<KeyLink>} */
   async function inspect(token) {
     const at = now();
-    const row =
-      /^[\w-]{32}$/.test(token) && (await db('keys').where({token}).first());
+    const row = await db('keys').where({token}).first();
     const unit =
       row &&
       keyStatusAt(row, at) === 'active' &&

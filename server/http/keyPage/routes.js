@@ -8,7 +8,11 @@ const languageOf = (request) =>
   new Negotiator(request).language(languages) ??
   'en';
 
-const pathOf = ({params}) => `/k/${encodeURIComponent(params.token)}`;
+/** A link from a message often has a full stop, a bracket or a word stuck to its end. */
+const tokenOf = ({params}) =>
+  (params.token ?? params['*']).match(/^[\w-]{0,32}/)[0];
+
+const pathOf = (request) => `/k/${tokenOf(request)}`;
 
 function sendPage(request, reply, link, status) {
   const at = now();
@@ -39,12 +43,12 @@ async function keyPageRoutes(app, {services: {keyLinks}}) {
     return sendPage(request, reply, {state: 'failed'}, err.statusCode ?? 503);
   });
 
-  app.get('/k/:token', async (request, reply) =>
-    sendPage(request, reply, await keyLinks.inspect(request.params.token), 200),
+  app.get('/k/*', async (request, reply) =>
+    sendPage(request, reply, await keyLinks.inspect(tokenOf(request)), 200),
   );
 
   app.post('/k/:token/arm', async (request, reply) => {
-    const link = await keyLinks.arm(request.params.token);
+    const link = await keyLinks.arm(tokenOf(request));
     if (link.state !== 'armed') {
       return sendPage(request, reply, link, 409);
     }
