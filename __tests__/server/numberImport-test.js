@@ -53,6 +53,11 @@ const savedAs = {
     'Forward to,Phone number\n2502340009,6042340001\n,6042340002\n',
   'no header, and the number twice':
     'PN1,+16042340001,(604) 234-0001\nPN2,+16042340002,Lobby\n',
+  'tabs and an empty first cell':
+    'Name\tDID\n\t6042340001\nLobby\t6042340002\n',
+  'semicolons and a note that ends in a line break':
+    'DID;Note\n6042340001;"Lobby\n"\n6042340002;\n',
+  'a column of row numbers': 'Number,Phone\n1,6042340001\n2,6042340002\n',
   'old Mac line ends': '6042340001\r6042340002\r',
 };
 
@@ -60,6 +65,13 @@ for (const [name, content] of Object.entries(savedAs)) {
   test(`reads ${name}`, async () =>
     assert.deepEqual(await digitsIn(content), ['6042340001', '6042340002']));
 }
+
+test('a spoiled column of numbers is never swapped for another', async () => {
+  for (const spoiled of ['1.6E+10', '234-0001']) {
+    const file = fileOf(`Phone number,Forward to\n${spoiled},2502340009\n`);
+    assert.match((await cli('import', file)).stdout, /^0 added.* 1 skipped/m);
+  }
+});
 
 test('an unclear or broken file is refused with its cause', async () => {
   await assert.rejects(

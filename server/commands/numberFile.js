@@ -23,6 +23,9 @@ const asHeading = (cell) =>
     .normalize('NFD')
     .toLowerCase()
     .replace(/[^a-z\d]/g, '');
+const isRounded = (cell) => /^\d([.,]\d+)?e\+?\d+$/i.test(cell);
+const isSpoiledNumber = (cell) =>
+  isRounded(cell) || cell.replace(/\D/g, '').length >= 7;
 const numberIn = (row, column) => readNanpNumber(row.cells[column] ?? '');
 
 /** @returns {AsyncGenerator<{line: number, cells: string[]}>} the rows that are not empty */
@@ -58,20 +61,31 @@ async function sample(file) {
   const samples = [];
   for (const delimiter of DELIMITERS) {
     const rows = [];
-    for await (const row of readRows(file, delimiter, ROWS_SAMPLED)) {
-      rows.push(row);
+    let fault;
+    try {
+      for await (const row of readRows(file, delimiter, ROWS_SAMPLED)) {
+        rows.push(row);
+      }
+    } catch (error) {
+      // Under the wrong delimiter, a sound file's quotes can look broken.
+      fault = error;
     }
     const telling = (cell) =>
       readNanpNumber(cell) || NUMBER_HEADING.test(asHeading(cell));
     samples.push({
       delimiter,
       rows,
+      fault,
       score: rows.flatMap(({cells}) => cells).filter(telling).length,
     });
   }
-  return samples.reduce((best, other) =>
-    other.score > best.score ? other : best,
-  );
+  const [best] = samples.sort((a, b) => b.score - a.score);
+  const {fault} =
+    best.score > 0 ? best : (samples.find((other) => other.fault) ?? best);
+  if (fault) {
+    throw fault;
+  }
+  return best;
 }
 
 /** With no heading to go by, the numbers must be in one column, or in several that agree. */
@@ -95,7 +109,7 @@ function columnByContent(file, rows) {
   if (unclear) {
     throw new OperatorError(
       `Line ${unclear.line}: columns ${columns.map((column) => column + 1).join(' and ')} hold different phone numbers. ` +
-        'Put one number on each line, or give the column to import the heading "number".',
+        'Put one number on each line, or head only the column to import "number".',
     );
   }
   return columns[0];
@@ -108,9 +122,13 @@ function findLayout(file, rows) {
     );
   for (const [index, header] of rows.entries()) {
     const below = rows.slice(index + 1);
-    const columns = columnsHeaded(header, NUMBER_HEADING).filter((column) =>
-      below.some((row) => numberIn(row, column)),
-    );
+    const headedWith = (holds) =>
+      columnsHeaded(header, NUMBER_HEADING).filter((column) =>
+        below.some(({cells}) => holds(cells[column] ?? '')),
+      );
+    const sound = headedWith(readNanpNumber);
+    // Spoiled numbers get reported. Passing them over would import a column such as "Forward to".
+    const columns = sound.length > 0 ? sound : headedWith(isSpoiledNumber);
     const isHeader =
       !header.cells.some(readNanpNumber) &&
       !below[0]?.cells.some((cell) => NUMBER_HEADING.test(asHeading(cell)));
@@ -148,4 +166,4 @@ async function openNumberFile(file) {
   };
 }
 
-export {openNumberFile};
+export {isRounded, openNumberFile};

@@ -13,7 +13,7 @@ import {now, toIso} from '../clock.js';
 import {withDatabase} from '../db/database.js';
 import {OperatorError} from '../OperatorError.js';
 import {addToPool, readPool} from '../services/numberPool.js';
-import {openNumberFile} from './numberFile.js';
+import {isRounded, openNumberFile} from './numberFile.js';
 
 const BATCH = 250;
 const PROGRESS_EVERY = 10_000;
@@ -23,7 +23,7 @@ const PAUSE_MS = 3;
 
 /** @returns {{number: string} | {reason: string}} */
 function judge(text) {
-  if (/^\d[.,]\d+e\+?\d+$/i.test(text)) {
+  if (isRounded(text)) {
     return {
       reason: 'A spreadsheet rounded this number. Export the column as text.',
     };
