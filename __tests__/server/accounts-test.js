@@ -255,3 +255,35 @@ test('deleting an account needs the password, rests its numbers and removes its 
     .first();
   assert.ok(freeFrom > Date.now() + 89 * DAY);
 });
+
+test('a change that was allowed by a password since replaced is refused', async () => {
+  const {token, password} = await signUp(server);
+  const {accounts, sessions} = server.services;
+  const stale = await sessions.authenticate(token);
+  await accounts.replacePassword(stale, 'set by a reset link');
+  for (const change of [
+    () =>
+      accounts.changePassword(stale, {
+        currentPassword: password,
+        newPassword: 'taken back again',
+      }),
+    () => accounts.update(stale, {email: 'other@example.com', password}),
+  ]) {
+    await assert.rejects(change, {code: 'wrong_password'});
+  }
+});
+
+test('visitors count apart behind a proxy that adds their port', async () => {
+  const guess = (address) =>
+    clientFor(server).post(
+      '/auth/signin',
+      {email: 'ports@example.com', password: 'wrong'},
+      {'x-forwarded-for': address},
+    );
+  for (let port = 5000; port < 5010; port++) {
+    await guess(`192.0.2.71:${port}`);
+  }
+  assert.equal((await guess('192.0.2.71:6000')).status, 429);
+  assert.equal((await guess('192.0.2.72:6000')).status, 422);
+  assert.equal((await guess('[2001:db8::1]:6000')).status, 422);
+});

@@ -153,3 +153,17 @@ test('a local plan renews by itself', async () => {
     Date.parse(renewed.paidUntil) >= Date.parse(unit.paidUntil) + 28 * DAY,
   );
 });
+
+test('plan changes and list changes at the same moment do not deadlock', async () => {
+  const account = await signUp(server);
+  const unit = await unpaidUnit(account);
+  const addKey = () =>
+    account.post(`/units/${unit.id}/keys`, {
+      holderName: 'Cleaner',
+      type: 'always',
+    });
+  const amongKeys = (request) =>
+    Promise.all([request, ...Array.from({length: 8}, addKey)].map(bodyOf));
+  await amongKeys(pay(account, unit, await buyPlan(account)));
+  await amongKeys(account.post(`/units/${unit.id}/refund`));
+});

@@ -42,7 +42,9 @@ const requireUser = (sessions) => async (request) => {
 
 /** The caller, for rate limits. One IPv6 subscriber holds a whole /64. */
 function addressOf({ip}) {
-  const address = ipaddr.isValid(ip) ? ipaddr.process(ip) : null;
+  // Some proxies add the caller's port.
+  const host = ip?.replace(/^\[(.*)\].*$|^([\d.]+):\d+$/, '$1$2');
+  const address = ipaddr.isValid(host) ? ipaddr.process(host) : null;
   return address?.kind() === 'ipv6'
     ? address.parts.slice(0, 4).join(':')
     : String(address);

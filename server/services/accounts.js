@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {now} from '../clock.js';
 import {isDuplicate} from '../db/database.js';
+import {lockAccount} from './ownership.js';
 import {hashPassword, isPasswordRight} from './passwords.js';
 import {spend} from './rateLimits.js';
 import {Refusal, refuseUnless} from './Refusal.js';
@@ -12,12 +13,11 @@ function refuseTakenEmail(error) {
 
 /** `address` is the caller's network address, for rate limits. */
 function createAccounts({db, sessions, units}) {
+  /** Gives a check for the account once it is locked, as a reset may replace the password meanwhile. */
   async function confirmPassword(user, password, address, field = 'password') {
-    refuseUnless(
-      await isPasswordRight(db, user, password, address),
-      'wrong_password',
-      field,
-    );
+    const insist = (right) => refuseUnless(right, 'wrong_password', field);
+    insist(await isPasswordRight(db, user, password, address));
+    return ({passwordHash}) => insist(passwordHash === user.passwordHash);
   }
 
   async function signIn({email, password}, address) {
@@ -69,19 +69,19 @@ function createAccounts({db, sessions, units}) {
   }
 
   async function update(user, {email, password, language, pushToken}, address) {
-    if (email) {
-      await confirmPassword(user, password, address);
-    }
+    const recheck = email && (await confirmPassword(user, password, address));
     const changes = {
       email: email ?? user.email,
       language: language ?? user.language,
     };
     await db
       .transaction(async (trx) => {
+        const account = await lockAccount(trx, user.id);
         if (email || language) {
           await trx('users').where({id: user.id}).update({email, language});
         }
         if (email) {
+          recheck(account);
           await trx('passwordResets').where({userId: user.id}).delete();
         }
         if (pushToken !== undefined) {
@@ -99,8 +99,8 @@ function createAccounts({db, sessions, units}) {
   /** Ends every session and reset link, and signs the caller in afresh. */
   async function replacePassword(user, password, check = () => {}) {
     const passwordHash = await hashPassword(password);
-    return sessions.endAllWith(user.id, async (trx) => {
-      await check(trx);
+    return sessions.endAllWith(user.id, async (trx, account) => {
+      await check(trx, account);
       await trx('users').where({id: user.id}).update({passwordHash});
       await trx('passwordResets').where({userId: user.id}).delete();
       return sessions.begin(trx, user);
@@ -108,8 +108,15 @@ function createAccounts({db, sessions, units}) {
   }
 
   async function changePassword(user, {currentPassword, newPassword}, address) {
-    await confirmPassword(user, currentPassword, address, 'currentPassword');
-    return replacePassword(user, newPassword);
+    const recheck = await confirmPassword(
+      user,
+      currentPassword,
+      address,
+      'currentPassword',
+    );
+    return replacePassword(user, newPassword, (trx, account) =>
+      recheck(account),
+    );
   }
 
   async function remove(user, {password}, address) {

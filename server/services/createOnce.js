@@ -1,5 +1,6 @@
 import {DAY} from '../../rules/time.js';
 import {now} from '../clock.js';
+import {lockAccount} from './ownership.js';
 import {refuseUnless} from './Refusal.js';
 
 /**
@@ -16,10 +17,7 @@ import {refuseUnless} from './Refusal.js';
  */
 function createOnce(db, user, attempt, create) {
   return db.transaction(async (trx) => {
-    refuseUnless(
-      await trx('users').where({id: user.id}).forUpdate().first('id'),
-      'unauthorized',
-    );
+    await lockAccount(trx, user.id);
     if (!attempt) {
       return create(trx);
     }

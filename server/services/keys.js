@@ -35,7 +35,7 @@ async function checkRoom(trx, unitId) {
 
 function createKeys(context) {
   const {db, publicUrl} = context;
-  const {add, announceRows, change} = unitChanges(context, 'keys');
+  const {announceRows, change} = unitChanges(context, 'keys');
 
   function present(row) {
     const {endsAt, ...key} = readWindow(row);
@@ -72,7 +72,7 @@ function createKeys(context) {
   }
 
   const create = (user, unitId, input, attempt) =>
-    add(
+    change(
       user,
       unitId,
       async (trx, unit) => {

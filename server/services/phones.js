@@ -25,7 +25,7 @@ async function saveOrder(trx, ids) {
 
 function createPhones(context) {
   const {db, numbers, unitViews} = context;
-  const {add, change} = unitChanges(context, 'phones');
+  const {change} = unitChanges(context, 'phones');
 
   async function checkNumber(trx, unitId, number) {
     refuseUnless(
@@ -46,7 +46,7 @@ function createPhones(context) {
   }
 
   const create = (user, unitId, input, attempt) =>
-    add(
+    change(
       user,
       unitId,
       async (trx) => {

@@ -33,7 +33,7 @@ function scheduleColumns(
 
 function createSchedules(context) {
   const {db} = context;
-  const {add, announceRows, change} = unitChanges(context, 'schedules');
+  const {announceRows, change} = unitChanges(context, 'schedules');
 
   async function list(user, unitId) {
     await findOwnUnit(db, user, unitId);
@@ -43,7 +43,7 @@ function createSchedules(context) {
   }
 
   const create = (user, unitId, input, attempt) =>
-    add(
+    change(
       user,
       unitId,
       async (trx, unit) => {

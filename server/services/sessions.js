@@ -1,5 +1,6 @@
 import {DAY, HOUR} from '../../rules/time.js';
 import {now, toIso} from '../clock.js';
+import {lockAccount} from './ownership.js';
 import {refuseUnless} from './Refusal.js';
 import {digest, newToken} from './secrets.js';
 
@@ -71,9 +72,9 @@ function createSessions({db, bus}) {
   async function endAllWith(userId, change) {
     let ended;
     const result = await db.transaction(async (trx) => {
-      await trx('users').where({id: userId}).forUpdate().first('id');
+      const account = await lockAccount(trx, userId);
       ended = await remove(trx('sessions').where({userId}));
-      return change(trx);
+      return change(trx, account);
     });
     announceEnded(ended);
     return result;

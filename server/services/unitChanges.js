@@ -2,26 +2,26 @@ import {createOnce} from './createOnce.js';
 import {lockOwnUnit} from './ownership.js';
 
 /**
- * The frame of every write to a unit or one of its lists: check the owner, lock the unit, do
- * the work, and once it is committed tell the account's open apps.
+ * The frame of every write to a unit or one of its lists: check the owner, lock the account and
+ * the unit, do the work, and once it is committed tell the account's open apps.
  * @param {'unit' | 'phones' | 'keys' | 'schedules'} resource
  */
 function unitChanges({db, bus}, resource) {
   const announce = (userId, unitId) =>
     bus.publish(userId, {type: 'changed', unitId, resource});
 
-  const through = (transact) => async (user, unitId, work, attempt) => {
-    const result = await transact(user, attempt, async (trx) =>
+  /** @param {import('./createOnce.js').Attempt} [attempt] of a create */
+  async function change(user, unitId, work, attempt) {
+    const result = await createOnce(db, user, attempt, async (trx) =>
       work(trx, await lockOwnUnit(trx, user, unitId)),
     );
     announce(user.id, unitId);
     return result;
-  };
+  }
 
   return {
     announce,
-    change: through((user, attempt, work) => db.transaction(work)),
-    add: through((user, attempt, work) => createOnce(db, user, attempt, work)),
+    change,
     /** Announces rows that a job changed. Each has a `unitId`. */
     async announceRows(rows) {
       for (const unitId of new Set(rows.map((row) => row.unitId))) {
