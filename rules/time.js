@@ -33,7 +33,9 @@ const patterns = {
   },
 };
 
-const isTimeZone = (name) => moment.tz.zone(name) !== null;
+// moment.tz.zone() would take loose spellings too, and throws on 'constructor'.
+const zoneNames = new Set(moment.tz.names());
+const isTimeZone = (name) => zoneNames.has(name);
 
 /** What a clock on the wall shows at an instant: `{date: 'YYYY-MM-DD', time: 'HH:mm'}`. */
 function wallClock(instant, timeZone) {

@@ -258,3 +258,29 @@ test('the in-memory stand-in serves the same routes', async (t) => {
   t.after(standIn.stop);
   assert.equal((await addUnit(await signUp(standIn))).planStatus, 'active');
 });
+
+test("another area code of the region leaves the building's time zone alone", async () => {
+  const pensacola = {
+    country: 'US',
+    region: 'FL',
+    areaCode: '850',
+    timeZone: 'America/Chicago',
+  };
+  const {id} = await bodyOf(
+    account.post('/units', {...vancouver, ...pensacola}),
+  );
+  for (const areaCode of ['305', '850', '305']) {
+    const unit = await bodyOf(account.patch(`/units/${id}`, {areaCode}));
+    assert.equal(unit.timeZone, 'America/Chicago');
+  }
+});
+
+test('a time zone is taken only by its exact name', async () => {
+  for (const timeZone of ['america_toronto', 'constructor']) {
+    await assertRefused(
+      account.post('/units', {...vancouver, timeZone}),
+      422,
+      'time_zone_unknown',
+    );
+  }
+});

@@ -1,31 +1,9 @@
 import {now} from '../clock.js';
 import {withBillingLock} from './billingLock.js';
 import {findOwnUnit} from './ownership.js';
-import {refuseUnless} from './Refusal.js';
+import {ENDED, RETRY_UNANSWERED_MS, paidUp, planOf} from './planStates.js';
+import {Refusal, refuseUnless} from './Refusal.js';
 import {unitChanges} from './unitChanges.js';
-
-const ENDED = {
-  planStatus: 'canceled',
-  renews: false,
-  declinedAt: null,
-  nextBillingAt: null,
-};
-
-const paidUp = (paidUntil) => ({
-  planStatus: 'active',
-  renews: true,
-  paidUntil,
-  declinedAt: null,
-  nextBillingAt: paidUntil,
-});
-
-/** What the billing module is told about a unit's plan. */
-const planOf = ({planId, planInterval, paidUntil}, {billingCustomerId}) => ({
-  planId,
-  customerId: billingCustomerId,
-  planInterval,
-  paidUntil,
-});
 
 const receiptOf = (query, {planSource, planId}) =>
   query('receipts').where({planSource, planId});
@@ -33,13 +11,11 @@ const receiptOf = (query, {planSource, planId}) =>
 /** Marks the receipt as used. An account's first one, from this store, starts the refund promise. */
 async function claimReceipt(trx, {planSource, planId}, userId) {
   if (!(await trx('receipts').where({userId, planSource}).first('planId'))) {
-    await trx('users')
-      .where({id: userId})
-      .update({
-        firstPlanId: planId,
-        firstPlanStartedAt: now(),
-        refundedAt: null,
-      });
+    await trx('users').where({id: userId}).update({
+      firstPlanId: planId,
+      firstPlanStartedAt: now(),
+      refundedAt: null,
+    });
   }
   await trx('receipts')
     .insert({planSource, planId, userId, state: 'used'})
@@ -79,8 +55,17 @@ function createPlans(context) {
     return billing[action](planOf(unit, account));
   }
 
+  const askAgainAt = (unit, nextBillingAt) =>
+    db('units').where({id: unit.id}).update({nextBillingAt});
+
+  /** Billing may act though its reply is lost, so the renewal job follows up unless the result is saved. */
+  async function startCharge(action, unit, account) {
+    await askAgainAt(unit, now() + RETRY_UNANSWERED_MS);
+    return tellBilling(action, unit, account);
+  }
+
   const stopCharge = (unit, account) =>
-    unit.renews && tellBilling('cancel', unit, account);
+    (unit.renews || unit.nextBillingAt) && tellBilling('cancel', unit, account);
 
   const activate = (user, unitId, {receiptToken}) =>
     withUnit(user, unitId, async (unit, account) => {
@@ -136,12 +121,11 @@ function createPlans(context) {
         await save(unit, account, {planInterval});
       }
       if (renews !== Boolean(unit.renews)) {
-        await tellBilling(
-          renews ? 'resume' : 'cancel',
-          {...unit, planInterval},
-          account,
-        );
-        await save(unit, account, {renews});
+        const plan = {...unit, planInterval};
+        await (renews
+          ? startCharge('resume', plan, account)
+          : stopCharge(plan, account));
+        await save(unit, account, {renews, nextBillingAt: unit.paidUntil});
       }
       return unitViews.get(account, unitId);
     });
@@ -160,12 +144,15 @@ function createPlans(context) {
       refuseUnless(status !== 'pending', 'plan_inactive');
       if (status === 'canceled') {
         refuseUnless(unitViews.isResumable(unit), 'plan_ended');
-        await tellBilling('resume', unit, account);
+        await startCharge('resume', unit, account);
         return save(unit, account, paidUp(unit.paidUntil));
       }
       if (unit.declinedAt) {
-        const renewal = await tellBilling('renew', unit, account);
-        refuseUnless(renewal.status === 'renewed', 'payment_declined');
+        const renewal = await startCharge('renew', unit, account);
+        if (renewal.status === 'declined') {
+          await askAgainAt(unit, unit.nextBillingAt);
+          throw new Refusal('payment_declined');
+        }
         return save(unit, account, paidUp(renewal.paidUntil));
       }
       return unitViews.get(account, unitId);
@@ -179,6 +166,13 @@ function createPlans(context) {
         await receiptOf(trx, unit).update({state: 'void'});
         await trx('users').where({id: user.id}).update({refundedAt: now()});
       });
+    });
+
+  /** Stops the charge and leaves the paid period, so that ending the plan next needs no billing. */
+  const letLapse = (user, unitId) =>
+    withUnit(user, unitId, async (unit, account) => {
+      await stopCharge(unit, account);
+      await save(unit, account, {renews: false, nextBillingAt: null});
     });
 
   /** Ends the plan of a unit that passes `check`, and lets `erase` delete it in the same step. */
@@ -200,6 +194,7 @@ function createPlans(context) {
     activate,
     cancel,
     endWith,
+    letLapse,
     prices: settings.prices,
     refund,
     resume,
@@ -207,4 +202,4 @@ function createPlans(context) {
   };
 }
 
-export {ENDED, createPlans, paidUp, planOf};
+export {createPlans};

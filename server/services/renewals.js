@@ -1,12 +1,13 @@
 import pLimit from 'p-limit';
 import {graceDeadline, planStatusAt} from '../../rules/plans.js';
-import {DAY, MINUTE} from '../../rules/time.js';
+import {DAY, SECOND} from '../../rules/time.js';
 import {now} from '../clock.js';
 import {withBillingLock} from './billingLock.js';
-import {ENDED, paidUp, planOf} from './plans.js';
+import {ENDED, RETRY_UNANSWERED_MS, paidUp, planOf} from './planStates.js';
 import {unitChanges} from './unitChanges.js';
 
-const RETRY_UNANSWERED_MS = 15 * MINUTE;
+// When billing is slow, the other minute jobs and a server that is stopping wait for the run.
+const RUN_MS = 20 * SECOND;
 const ACCOUNTS_AT_ONCE = 4;
 const UNITS_PER_RUN = 1000;
 
@@ -20,25 +21,42 @@ function createRenewals(context) {
       .where('nextBillingAt', '<=', now())
       .where({planSource: billing.source});
 
+  const askAgainSoon = () => ({nextBillingAt: now() + RETRY_UNANSWERED_MS});
+
+  /** Cancels once more, as a resume whose reply was lost may have restarted the charge. */
+  const windDown = (unit, account) =>
+    billing
+      .cancel(planOf(unit, account))
+      .then(
+        () =>
+          planStatusAt(unit, now()) === 'active'
+            ? {nextBillingAt: unit.paidUntil}
+            : ENDED,
+        askAgainSoon,
+      );
+
   /** @returns {Promise<{changes: object, notice?: 'declined' | 'past_due'}>} */
   async function nextState(unit, account) {
     if (!unit.renews) {
-      return {changes: ENDED};
+      return {changes: await windDown(unit, account)};
     }
     const renewal = await billing
       .renew(planOf(unit, account))
-      .catch(() => ({status: 'unanswered'}));
-    if (renewal.status === 'renewed') {
+      .catch(() => null);
+    if (renewal?.status === 'renewed') {
       return {changes: paidUp(renewal.paidUntil)};
     }
     if (planStatusAt(unit, now()) === 'past_due') {
       return {
-        changes: {planStatus: 'past_due', nextBillingAt: null},
-        notice: 'past_due',
+        changes: {
+          planStatus: 'past_due',
+          ...(renewal ? {nextBillingAt: null} : askAgainSoon()),
+        },
+        notice: unit.planStatus === 'past_due' ? undefined : 'past_due',
       };
     }
-    if (renewal.status === 'unanswered') {
-      return {changes: {nextBillingAt: now() + RETRY_UNANSWERED_MS}};
+    if (!renewal) {
+      return {changes: askAgainSoon()};
     }
     const declinedAt = unit.declinedAt ?? now();
     return {
@@ -64,8 +82,11 @@ function createRenewals(context) {
     }
   }
 
-  async function settleAccount(ownerId, units) {
+  async function settleAccount(ownerId, units, deadline) {
     for (const {id} of units.filter((unit) => unit.ownerId === ownerId)) {
+      if (now() > deadline) {
+        return;
+      }
       await withBillingLock(db, ownerId, (account) =>
         settle(id, account),
       ).catch((err) =>
@@ -80,9 +101,10 @@ function createRenewals(context) {
       .limit(UNITS_PER_RUN)
       .select('id', 'ownerId');
     const owners = [...new Set(units.map((unit) => unit.ownerId))];
+    const deadline = now() + RUN_MS;
     const inTurn = pLimit(ACCOUNTS_AT_ONCE);
     await Promise.all(
-      owners.map((ownerId) => inTurn(settleAccount, ownerId, units)),
+      owners.map((ownerId) => inTurn(settleAccount, ownerId, units, deadline)),
     );
   }
 

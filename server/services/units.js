@@ -21,10 +21,10 @@ function changedPlace(unit, changes) {
   }
   refuseUnless(!unit.phoneNumber, 'region_locked', 'region');
   const place = parseOrRefuse(newUnitSchema, {...unit, ...changes});
-  const timeZone = defaultTimeZone(place);
-  return changes.timeZone || timeZone === defaultTimeZone(unit)
+  // A nearby area code, taken for its free numbers, does not move the building.
+  return changes.timeZone || place.region === unit.region
     ? {}
-    : {timeZone};
+    : {timeZone: defaultTimeZone(place)};
 }
 
 function createUnits(context) {
@@ -83,9 +83,12 @@ function createUnits(context) {
     );
 
   async function removeAll(user) {
-    for (const unitId of await db('units')
-      .where({ownerId: user.id})
-      .pluck('id')) {
+    const unitIds = await db('units').where({ownerId: user.id}).pluck('id');
+    // Every charge stops first, so that billing that fails midway costs no unit or number.
+    for (const unitId of unitIds) {
+      await plans.letLapse(user, unitId);
+    }
+    for (const unitId of unitIds) {
       await erase(user, unitId, () => {});
     }
   }
