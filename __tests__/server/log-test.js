@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {existsSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
+import {startPushSender} from '../../server/outbound/pushSender.js';
 import {addUnit, assertRefused, bodyOf, signUp} from '../support/client.js';
 import {followEvents} from '../support/events.js';
 import {scratchFolder, startTestServer, until} from '../support/server.js';
@@ -179,3 +180,17 @@ for (const [behaviour, source] of Object.entries(senders)) {
     assert.doesNotMatch(pushing.logs.join(), /device-token/);
   });
 }
+
+test('a push that comes after the stop starts no thread to keep the process alive', async (t) => {
+  const module = join(scratchFolder(), 'sender.mjs');
+  writeFileSync(module, 'export function send() {}');
+  const sender = await startPushSender(module, console);
+  t.after(sender.stop);
+  await sender.stop();
+
+  const onWorker = t.mock.fn();
+  process.once('worker', onWorker);
+  sender.send({pushToken: 'device-token', notification: {}});
+  await new Promise(setImmediate);
+  assert.equal(onWorker.mock.callCount(), 0);
+});

@@ -12,6 +12,7 @@ const MAX_WAITING = 10_000;
 async function startPushSender(path, logger) {
   let worker = null;
   let waiting = 0;
+  let stopped = false;
 
   function startWorker() {
     waiting = 0;
@@ -37,6 +38,9 @@ async function startPushSender(path, logger) {
 
   return {
     send(push) {
+      if (stopped) {
+        return;
+      }
       worker ??= startWorker();
       if (waiting >= MAX_WAITING) {
         logger.warn('a push was dropped, as the sender is too far behind');
@@ -45,7 +49,10 @@ async function startPushSender(path, logger) {
       waiting++;
       worker.postMessage(push);
     },
-    stop: () => worker?.terminate(),
+    stop() {
+      stopped = true;
+      return worker?.terminate();
+    },
   };
 }
 
