@@ -212,7 +212,7 @@ describe('keys', {skip}, () => {
         await assertAccessible(page);
       }
       await page.getByRole('button').click();
-      await page.getByText(/^Now dial|^Composez/).waitFor();
+      await page.getByRole('heading', {name: /^Now dial|^Composez/}).waitFor();
       await assertAccessible(page);
     }
   });

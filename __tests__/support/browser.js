@@ -29,7 +29,12 @@ const watchForErrors = (context) => {
   const errors = [];
   context.on('weberror', (thrown) => errors.push(thrown.error().stack));
   context.on('console', (message) => {
-    if (message.text().includes('Content Security Policy')) {
+    // React only logs an error that the app's CrashGuard has caught.
+    if (
+      /Content Security Policy|^(Type|Reference|Range)Error/.test(
+        message.text(),
+      )
+    ) {
       errors.push(message.text());
     }
   });

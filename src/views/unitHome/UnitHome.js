@@ -2,8 +2,8 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 
 import {useUnit} from '../../api/units';
+import MissingUnit from '../../components/MissingUnit';
 import Screen from '../../components/Screen';
-import UnitScreen from '../../components/UnitScreen';
 import useLayout from '../../hooks/useLayout';
 import TabBar from './TabBar';
 import TabScene from './TabScene';
@@ -14,10 +14,15 @@ const Tab = createBottomTabNavigator();
 const UnitHome = ({navigation, route: {params}}) => {
   const {t} = useTranslation();
   const {isWide} = useLayout();
-  const unit = useUnit(params.unitId).data;
+  const query = useUnit(params.unitId);
+  const unit = query.data;
 
   if (!unit) {
-    return <UnitScreen title={t('units.title')} unitId={params.unitId} />;
+    return (
+      <Screen title={t('units.title')}>
+        <MissingUnit query={query} />
+      </Screen>
+    );
   }
 
   // The tabs share one header, which shows the action of the open one.
