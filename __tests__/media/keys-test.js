@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
+import {writeEvent} from '../../server/media/keyEvents.js';
 import {until} from '../support/server.js';
 import {assertUnbroken} from './packets.js';
 import {hearsAWhile, startRig} from './rig.js';
@@ -80,11 +81,16 @@ describe('keys', {concurrency: true}, () => {
   });
 
   test('a key that is held stays down', async (t) => {
-    const {phone, arrived} = await startCall(t);
-    phone.handset.pressKey('9', {ms: 1000});
-    const keys = await arrived(1);
-    assert.equal(keys.length, 1);
-    assert.ok(keys[0].ms >= 1000);
+    const rig = await startRig(t);
+    const [callbox, phone] = [await rig.addHandset(), await rig.addProbe()];
+    // The 9 waits its turn, which leaves time to report it as held.
+    callbox.leg.sendKey('1', 2500);
+    callbox.leg.sendKey('9', 300);
+    await rig.bridge(callbox, phone);
+    const held = writeEvent({key: '9', samples: 8000, ended: false});
+    phone.probe.sendAudio(held, {payloadType: 101, marker: true});
+    await until(() => callbox.handset.heard.keys.length === 2);
+    assert.ok(callbox.handset.heard.keys[1].ms >= 1000);
   });
 
   test('a phone with no telephone-event can press a key before it is bridged', async (t) => {

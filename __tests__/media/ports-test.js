@@ -5,7 +5,7 @@ import {readSdp} from '../../server/media/sdp.js';
 import {openSocket} from '../../server/media/sockets.js';
 import {until} from '../support/server.js';
 import {sdpWith} from './packets.js';
-import {startRig} from './rig.js';
+import {frameOf, startRig} from './rig.js';
 
 const portOf = (leg) => readSdp(leg.offer()).port;
 const openLegs = (media, count) =>
@@ -63,6 +63,18 @@ test('G5: stopping frees every port', async (t) => {
   await media.stop();
   for (const leg of legs) (await openSocket('127.0.0.1', portOf(leg))).close();
   await assert.rejects(media.openLeg(), /stopped/);
+});
+
+test('stopping while packets arrive and ports are being bound is safe', async (t) => {
+  for (let round = 0; round < 5; round++) {
+    const rig = await startRig(t);
+    const {probe} = await rig.addProbe();
+    await rig.settle();
+    const opening = Promise.allSettled([openLegs(rig.media, 200)]);
+    for (let mark = 0; mark < 200; mark++) probe.sendAudio(frameOf(mark));
+    await Promise.all([rig.media.stop(), opening]);
+    await assert.rejects(rig.media.openLeg(), /stopped/);
+  }
 });
 
 test('C8: SDP carries the public address', async (t) => {

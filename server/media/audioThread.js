@@ -36,6 +36,12 @@ const commands = {
     streams.delete(port);
     sockets.close(port);
   },
+  // With nothing left open, the thread ends by itself.
+  stop: () => {
+    parentPort.close();
+    for (const stream of streams.values()) stream.close();
+    sockets.closeAll();
+  },
 };
 
 parentPort.on('message', (batch) => {

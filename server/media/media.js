@@ -1,5 +1,6 @@
 import {BlockList} from 'node:net';
 import {Worker} from 'node:worker_threads';
+import {OperatorError} from '../OperatorError.js';
 import {Leg} from './leg.js';
 import {PortPool} from './portPool.js';
 
@@ -37,10 +38,12 @@ const startMedia = async ({
     // Each packet leaves a buffer behind; collecting often keeps the pauses short.
     resourceLimits: {maxYoungGenerationSizeMb: 6},
   });
-  const tell = commandsTo(thread);
+  const exited = new Promise((resolve) => thread.once('exit', resolve));
+  const send = commandsTo(thread);
+  let isStopped = false;
+  const tell = (...command) => isStopped || send(...command);
   const pool = new PortPool(tell);
   const legs = new Map();
-  let isStopped = false;
 
   thread.on('message', ({bound, port, event, value}) => {
     if (bound) pool.add(bound);
@@ -61,11 +64,13 @@ const startMedia = async ({
     return leg;
   };
 
+  // Not terminate(): Node aborts the process if that meets an arriving packet.
   const stop = async () => {
+    tell('stop');
     isStopped = true;
     pool.refuseWaiting('Audio has stopped');
     for (const leg of legs.values()) leg.close();
-    await thread.terminate();
+    await exited;
   };
 
   // Fills the pool, and shows a bad host or range now rather than at a call.
@@ -73,7 +78,9 @@ const startMedia = async ({
     (await openLeg()).close();
   } catch (error) {
     await stop();
-    throw error;
+    throw new OperatorError(
+      `No audio port could be opened: ${error.message}. Check BUZZER_RTP_PORTS.`,
+    );
   }
 
   return {

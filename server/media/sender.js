@@ -13,7 +13,8 @@ import {keyTone, silence} from './tones.js';
 const END_REPEATS = 2;
 const FRAMES_BETWEEN_KEYS = 5;
 const LONGEST_PRESS_MS = 5000;
-const HOLD_AHEAD_MS = 60;
+// So that jitter on the way in does not cut a held key short.
+const HOLD_AHEAD_MS = 200;
 const MOST_WAITING_KEYS = 32;
 
 // Past these, the source has restarted rather than lost or reordered packets.

@@ -32,6 +32,7 @@ class SocketRange {
   #size;
   #next;
   #sockets = new Map();
+  #isClosed = false;
 
   constructor(host, {from, to}) {
     this.#host = host;
@@ -50,6 +51,7 @@ class SocketRange {
   async bind(count) {
     const ports = [];
     for (let left = this.#size; left > 0 && ports.length < count; left--) {
+      if (this.#isClosed) break;
       const port = this.#first + 2 * (this.#next++ % this.#size);
       if (this.#sockets.has(port)) continue;
       try {
@@ -61,12 +63,19 @@ class SocketRange {
         await nextTurn();
       }
     }
+    // One may have been on its way when the rest were closed.
+    if (this.#isClosed) this.closeAll();
     return {ports};
   }
 
   close(port) {
     this.#sockets.get(port).close();
     this.#sockets.delete(port);
+  }
+
+  closeAll() {
+    this.#isClosed = true;
+    for (const port of this.#sockets.keys()) this.close(port);
   }
 }
 
