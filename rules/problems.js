@@ -39,12 +39,12 @@ const problemMessages = {
   billing_unavailable:
     'Billing did not answer, and nothing was changed. Try again.',
   refund_unavailable:
-    "A refund is possible only in the first 14 days of the account's first plan.",
+    'A refund is possible only in the first 14 days of the account’s first plan.',
 
   number_taken: 'Number no longer available',
   number_already_set: 'This unit already has a number. Release it first.',
   number_needed: 'This unit needs a number first.',
-  confirm_mismatch: "Type the unit's number to confirm.",
+  confirm_mismatch: 'Type the unit’s number to confirm.',
 
   phone_required: 'Enter a phone number.',
   phone_invalid:

@@ -39,7 +39,7 @@ const en = {
     languageName: 'English',
     title: 'Virtual key',
     validity: (when) => `Valid: ${when}`,
-    localTime: "Times are the building's local time.",
+    localTime: 'Times are the building’s local time.',
     arm: "I'm at the door",
     armHint: 'Tap the button when you arrive, then dial the buzzer as usual.',
     armed: 'Now dial your buzzer code',
