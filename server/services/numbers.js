@@ -124,14 +124,12 @@ function createNumbers(context) {
       refuseUnless(unit.phoneNumber, 'number_needed');
       confirmRelease(unit, confirmation);
       await restNumber(trx, unit);
-      await trx('units')
-        .where({id: unitId})
-        .update({
-          phoneNumber: null,
-          numberProviderId: null,
-          managerTold: false,
-          firstBuzzAt: null,
-        });
+      await trx('units').where({id: unitId}).update({
+        phoneNumber: null,
+        numberProviderId: null,
+        managerTold: false,
+        firstBuzzAt: null,
+      });
       return unitViews.get(user, unitId, trx);
     });
 
