@@ -6,21 +6,10 @@ import {
   Histogram,
   Registry,
 } from 'prom-client';
+import {entryOutcomes} from '../rules/schemas.js';
 
 // Each is there from the start, as Prometheus sees no increase in a counter's first value.
-const OUTCOMES = [
-  'answered',
-  'opened',
-  'no_answer',
-  'caller_hung_up',
-  'voicemail',
-  'paused',
-  'no_phones',
-  'plan_inactive',
-  'busy',
-  'failed',
-  'interrupted',
-];
+const OUTCOMES = entryOutcomes.filter((outcome) => outcome !== 'ringing');
 const TRUNK_STATES = ['up', 'down', 'unknown'];
 const RING_SECONDS = [0.002, 0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 5];
 

@@ -153,7 +153,7 @@ describe('Add Unit', {skip}, () => {
     await page.hit('Release number');
     await page.enter(`Type ${shown} to confirm`, '416 555 9999');
     await page.hit('Release for good');
-    await page.sees("Type the unit's number to confirm.");
+    await page.sees('Type the unit’s number to confirm.');
     assert.equal((await reread()).phoneNumber, unit.phoneNumber);
 
     await page.enter(

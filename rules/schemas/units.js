@@ -25,6 +25,21 @@ const entryKinds = [
   'missed_call',
 ];
 
+const entryOutcomes = [
+  'ringing',
+  'answered',
+  'opened',
+  'no_answer',
+  'caller_hung_up',
+  'voicemail',
+  'paused',
+  'no_phones',
+  'plan_inactive',
+  'busy',
+  'failed',
+  'interrupted',
+];
+
 const country = v.pipe(string, v.trim(), v.toUpperCase(), choice(['CA', 'US']));
 const region = v.pipe(v.string('region_unknown'), v.trim(), v.toUpperCase());
 const areaCode = v.pipe(
@@ -152,6 +167,7 @@ export {
   confirmationSchema,
   doorTones,
   entryKinds,
+  entryOutcomes,
   logQuerySchema,
   newUnitSchema,
   numberSearchSchema,

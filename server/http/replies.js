@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import {planIntervals} from '../../rules/plans.js';
 import {problemMessages} from '../../rules/problems.js';
-import {entryKinds} from '../../rules/schemas.js';
+import {entryKinds, entryOutcomes} from '../../rules/schemas.js';
 import {languages} from '../../rules/time.js';
 
 const text = v.string();
@@ -30,20 +30,7 @@ const entry = v.strictObject({
   unitId: text,
   at: instant,
   kind: v.picklist(entryKinds),
-  outcome: v.picklist([
-    'ringing',
-    'answered',
-    'opened',
-    'no_answer',
-    'caller_hung_up',
-    'voicemail',
-    'paused',
-    'no_phones',
-    'plan_inactive',
-    'busy',
-    'failed',
-    'interrupted',
-  ]),
+  outcome: v.picklist(entryOutcomes),
   keyId: maybeText,
   scheduleId: maybeText,
   answeredBy: maybeText,
