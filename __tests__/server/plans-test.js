@@ -291,3 +291,17 @@ test('the local store, and plans bought in it, count only under local billing', 
   );
   assert.deepEqual([paid.planStatus, paid.refundEligible], ['active', true]);
 });
+
+test('a number reserved while its unit is being deleted is not released unconfirmed', async (t) => {
+  const {account, path, charge} = await subscriber();
+  const number = '+14165550177';
+  provider.onReply = () => bodyOf(account.post(`${path}/number`, {number}));
+  t.after(() => (provider.onReply = null));
+
+  await assertRefused(account.delete(path), 422, 'confirm_mismatch');
+  const unit = await bodyOf(account.get(path));
+  assert.deepEqual(
+    [unit.phoneNumber, unit.planStatus, unit.renews, charge.charging],
+    [number, 'active', false, false],
+  );
+});

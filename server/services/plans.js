@@ -169,18 +169,21 @@ function createPlans(context) {
     });
 
   /** Stops the charge and leaves the paid period, so that ending the plan next needs no billing. */
-  const letLapse = (user, unitId) =>
-    withUnit(user, unitId, async (unit, account) => {
-      await stopCharge(unit, account);
-      await save(unit, account, {renews: false, nextBillingAt: null});
-    });
+  async function lapse(unit, account) {
+    await stopCharge(unit, account);
+    await save(unit, account, {renews: false, nextBillingAt: null});
+  }
+
+  const letLapse = (user, unitId) => withUnit(user, unitId, lapse);
 
   /** Ends the plan of a unit that passes `check`, and lets `erase` delete it in the same step. */
   const endWith = (user, unitId, check, erase) =>
     withUnit(user, unitId, async (found, account) => {
       check(found);
-      await stopCharge(found, account);
+      await lapse(found, account);
       await change(user, unitId, async (trx, unit) => {
+        // It may have gained a number while billing was being told.
+        check(unit);
         if (unit.planId && !unit.everHadNumber) {
           await receiptOf(trx, unit)
             .where({state: 'used'})
